@@ -1,0 +1,55 @@
+import type { Coordinates } from './coordinates';
+import { getTerritory } from './coverage';
+import { getKmPerLongitudeDegree, KM_PER_LATITUDE_DEGREE } from './distance';
+import { getLandmass } from './landmass';
+import { findNearestNeighbors } from './nearest-neighbors';
+import { getTowns, type Town } from './towns';
+
+const COMPASS_DIRECTIONS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;
+
+export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+
+export type NearestTown = {
+  town: Town;
+  distanceKm: number;
+  /** Where the position lies as seen from the town centre. */
+  direction: CompassDirection;
+};
+
+const MAX_DISTANCE_KM = 15;
+const SECTOR_RADIANS = (2 * Math.PI) / COMPASS_DIRECTIONS.length;
+
+function getCompassDirection(from: Coordinates, to: Coordinates): CompassDirection {
+  const eastwardKm = (to.lon - from.lon) * getKmPerLongitudeDegree(from.lat);
+  const northwardKm = (to.lat - from.lat) * KM_PER_LATITUDE_DEGREE;
+  // Westward bearings give a negative index, which `at` counts back from north.
+  const sectorIndex = Math.round(Math.atan2(eastwardKm, northwardKm) / SECTOR_RADIANS);
+  return COMPASS_DIRECTIONS.at(sectorIndex) ?? 'north';
+}
+
+/**
+ * The nearest town centre within 15 km on the same landmass, or null; always null outside Italy.
+ * The position is often in another municipality's territory.
+ */
+export function findNearestTown(position: Coordinates): NearestTown | null {
+  if (getTerritory(position) !== 'italy') return null;
+
+  const landmass = getLandmass(position);
+  const [neighbor] = findNearestNeighbors(position, getTowns(), {
+    maxDistanceKm: MAX_DISTANCE_KM,
+    isEligible: (town) => getLandmass(town) === landmass,
+  });
+  if (!neighbor) return null;
+
+  const { candidate: town, distanceKm } = neighbor;
+  return { town, distanceKm, direction: getCompassDirection(town, position) };
+}
