@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { Coordinates } from '@/lib/coordinates';
 
 export type Unsubscribe = () => void;
@@ -78,6 +80,11 @@ export type RouteProvider = {
   estimate: (from: Coordinates, to: Coordinates) => Promise<RouteSummary>;
 };
 
+export type ScreenReaderService = {
+  announce: (text: string) => void;
+  moveFocus: (element: HostInstance) => void;
+};
+
 export type DeviceLocale = {
   /** ISO 639-1 codes, most preferred first. */
   languageCodes: string[];
@@ -103,6 +110,7 @@ export type Services = {
   clipboard: { copyText: (text: string) => Promise<void> };
   network: { isOnline: () => Promise<boolean> };
   haptics: { playConfirmation: () => Promise<void> };
+  screenReader: ScreenReaderService;
   /** `null` when the build has no routing URL. */
   routeProvider: RouteProvider | null;
   /** `false` only in the background, not while a system prompt covers the app. */
