@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { createBoundaries } from '../../src/lib/territory';
 import { readCatalog } from './catalog-source';
 import { readCoverageArea, readIslandOutlines } from './geometry-sources';
-import { readTowns } from './town-sources';
+import { createFacilitySearchIndex, createTownSearchIndex } from './search-indexes';
+import { createTownTable, readTowns } from './town-sources';
 
 /** One record a line, so that a diff shows which record changed. */
 function formatRecords(records: unknown[]): string {
@@ -16,14 +17,15 @@ export function createAssets(sourceDirectory: string): Record<string, string> {
   const coverageArea = readCoverageArea(sourceDirectory);
   const boundaries = createBoundaries(coverageArea);
   const { meta, facilities } = readCatalog(sourceDirectory, boundaries);
-  const { townRows, spellingsByName } = readTowns(sourceDirectory, boundaries);
+  const towns = readTowns(sourceDirectory, boundaries);
 
   return {
     'catalog.json': `{"meta":${JSON.stringify(meta)},"facilities":${formatRecords(facilities)}}\n`,
     'coverage-area.json': `${JSON.stringify(coverageArea)}\n`,
     'landmasses.json': `${formatRecords(readIslandOutlines(sourceDirectory))}\n`,
-    'towns.json': `${formatRecords(townRows)}\n`,
-    'town-spellings.json': `${JSON.stringify(spellingsByName)}\n`,
+    'facility-search-index.json': `${formatRecords(createFacilitySearchIndex(facilities, towns))}\n`,
+    'towns.json': `${JSON.stringify(createTownTable(towns))}\n`,
+    'town-search-index.json': `${JSON.stringify(createTownSearchIndex(towns))}\n`,
   };
 }
 

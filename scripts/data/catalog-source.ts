@@ -61,7 +61,7 @@ export function readCatalog(
       catalogVersion: meta.version,
     }),
   );
-  // The nearest-facility search breaks distance ties by catalog order.
+  // Re-sorting the rows in a spreadsheet must not change the asset.
   facilities.sort((first, second) => first.id.localeCompare(second.id, 'en'));
   return { meta: { ...meta, count: facilities.length }, facilities };
 }

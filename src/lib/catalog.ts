@@ -29,7 +29,7 @@ export type CatalogMeta = {
   dataYear: number;
 };
 
-/** Sorted by id. `npm run build:data` validates the enum fields, which JSON types as strings. */
+/** `npm run build:data` validates the enum fields, which JSON types as strings. */
 export const FACILITIES = catalog.facilities as readonly Facility[];
 
 export const CATALOG_META: CatalogMeta = catalog.meta;

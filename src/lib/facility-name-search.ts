@@ -1,16 +1,27 @@
 import { FACILITIES, type Facility } from './catalog';
 import { createLazyGetter } from './lazy-value';
-import { createWholeWordPatterns, createWordStartPatterns, matchesAll } from './search-patterns';
-import { normalizeText, splitQuery } from './search-text';
-import { getTownSpellings } from './towns';
+import {
+  createFullNamePattern,
+  createWholeWordPatterns,
+  createWordStartPatterns,
+} from './search-patterns';
+import { NO_MATCH, selectBestRanked } from './search-ranking';
+import { splitQuery } from './search-text';
 
-type IndexEntry = { facility: Facility; nameText: string; fullText: string };
+/**
+ * `searchText` is the normalised name, each spelling of the city, and the province code, joined
+ * by commas. Shorter names come first in the index: the same words match a larger part of them.
+ */
+export type FacilitySearchEntry = { facilityIndex: number; searchText: string };
 
 const MAX_RESULT_COUNT = 30;
+
+const RANK = { place: 0, wholeWords: 1, wordStartsInName: 2, wordStarts: 3, none: NO_MATCH };
 
 /** People type these before any hospital's name: `ospedale gemelli` is a "Policlinico". */
 const GENERIC_WORDS = [
   'ospedale',
+  'civile',
   'pronto',
   'soccorso',
   'hospital',
@@ -20,43 +31,36 @@ const GENERIC_WORDS = [
   'notaufnahme',
 ];
 
-/** Shorter names come first: the same words match a larger part of them. */
-export function createFacilityIndex(facilities: readonly Facility[]): IndexEntry[] {
-  const spellingsByName = getTownSpellings();
-  return facilities
-    .map((facility) => {
-      const nameText = normalizeText(facility.name);
-      const citySpellings = spellingsByName[facility.city] ?? [normalizeText(facility.city)];
-      const fullText = [nameText, ...citySpellings, facility.province.toLowerCase()].join(',');
-      return { facility, nameText, fullText };
-    })
-    .sort((first, second) => first.nameText.length - second.nameText.length);
+const getSearchIndex = createLazyGetter((): FacilitySearchEntry[] =>
+  require('../../assets/data/facility-search-index.json'),
+);
+
+function matchesAll(text: string, patterns: RegExp[]): boolean {
+  return patterns.every((pattern) => pattern.test(text));
 }
 
-const getCatalogIndex = createLazyGetter(() => createFacilityIndex(FACILITIES));
+function createEntryRanker(words: string[]): (entry: FacilitySearchEntry) => number {
+  const fullNamePattern = createFullNamePattern(words);
+  const wholeWordPatterns = createWholeWordPatterns(words);
+  const wordStartPatterns = createWordStartPatterns(words);
 
-/**
- * Facilities whose name, city or province code has every word of `query`, in any order. Whole
- * words rank above word starts, then matches in the name alone above those that need the city.
- */
-export function searchFacilities(query: string, index?: IndexEntry[]): Facility[] {
+  return ({ searchText }) => {
+    if (!matchesAll(searchText, wordStartPatterns)) return RANK.none;
+
+    const [nameText = '', ...placeTexts] = searchText.split(',');
+    if (placeTexts.some((placeText) => fullNamePattern.test(placeText))) return RANK.place;
+    if (matchesAll(searchText, wholeWordPatterns)) return RANK.wholeWords;
+    return matchesAll(nameText, wordStartPatterns) ? RANK.wordStartsInName : RANK.wordStarts;
+  };
+}
+
+/** Facilities whose name, city or province code has every word of `query`, in any order. */
+export function searchFacilities(query: string, index?: FacilitySearchEntry[]): Facility[] {
   const typedWords = splitQuery(query);
   if (typedWords.length === 0) return [];
 
   const specificWords = typedWords.filter((word) => !GENERIC_WORDS.includes(word));
-  const words = specificWords.length > 0 ? specificWords : typedWords;
-  const wordStartPatterns = createWordStartPatterns(words);
-  const wholeWordPatterns = createWholeWordPatterns(words);
-  const rankEntry = ({ nameText, fullText }: IndexEntry): number => {
-    if (matchesAll(nameText, wholeWordPatterns)) return 0;
-    if (matchesAll(fullText, wholeWordPatterns)) return 1;
-    return matchesAll(nameText, wordStartPatterns) ? 2 : 3;
-  };
-
-  return (index ?? getCatalogIndex())
-    .filter((entry) => matchesAll(entry.fullText, wordStartPatterns))
-    .map((entry) => ({ facility: entry.facility, rank: rankEntry(entry) }))
-    .sort((first, second) => first.rank - second.rank)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ facility }) => facility);
+  const rankEntry = createEntryRanker(specificWords.length > 0 ? specificWords : typedWords);
+  const entries = selectBestRanked(index ?? getSearchIndex(), rankEntry, MAX_RESULT_COUNT);
+  return entries.flatMap(({ facilityIndex }) => FACILITIES[facilityIndex] ?? []);
 }

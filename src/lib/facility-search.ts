@@ -1,7 +1,14 @@
 import { FACILITIES, type Facility, type FacilityKind } from './catalog';
 import type { Coordinates } from './coordinates';
 import { getLandmass } from './landmass';
-import { findNearestNeighbors, type Neighbor } from './nearest-neighbors';
+import { createLazyGetter } from './lazy-value';
+import {
+  createNeighborFinder,
+  createSpatialIndex,
+  type Neighbor,
+  type NeighborFinder,
+  type SpatialIndex,
+} from './nearest-neighbors';
 
 export type FacilityMatch = {
   facility: Facility;
@@ -20,6 +27,8 @@ const PRIMARY_RADIUS_KM = 80;
 const DEDICATED_RADIUS_KM = 50;
 const DEDICATED_KINDS: FacilityKind[] = ['pediatric', 'obstetric'];
 
+const getCatalogIndex = createLazyGetter(() => createSpatialIndex(FACILITIES));
+
 function isUnrestrictedGeneral({ kind, restriction }: Facility): boolean {
   return kind === 'general' && restriction === null;
 }
@@ -29,45 +38,37 @@ function isGeneralOrFirstAid({ kind, restriction }: Facility): boolean {
 }
 
 function createMatch(neighbor: Neighbor<Facility>, originLandmass: string): FacilityMatch {
-  const { candidate: facility, distanceKm } = neighbor;
+  const { item: facility, distanceKm } = neighbor;
   return { facility, distanceKm, isAcrossWater: getLandmass(facility) !== originLandmass };
 }
 
 function findPrimary(
-  origin: Coordinates,
+  findNeighbors: NeighborFinder<Facility>,
   originLandmass: string,
-  facilities: readonly Facility[],
 ): Neighbor<Facility> {
-  const findNearest = (
-    maxDistanceKm: number,
-    isEligible: (facility: Facility) => boolean,
-  ): Neighbor<Facility> | undefined =>
-    findNearestNeighbors(origin, facilities, { maxDistanceKm, isEligible })[0];
   const isOnLandmass = (facility: Facility): boolean => getLandmass(facility) === originLandmass;
   const isGeneralOnLandmass = (facility: Facility): boolean =>
     isUnrestrictedGeneral(facility) && isOnLandmass(facility);
 
   const primary =
-    findNearest(PRIMARY_RADIUS_KM, isGeneralOnLandmass) ??
-    findNearest(PRIMARY_RADIUS_KM, isOnLandmass) ??
-    findNearest(Infinity, isGeneralOrFirstAid);
-  if (!primary) throw new Error('facilities must include one of kind "general"');
+    findNeighbors({ maxDistanceKm: PRIMARY_RADIUS_KM, isEligible: isGeneralOnLandmass })[0] ??
+    findNeighbors({ maxDistanceKm: PRIMARY_RADIUS_KM, isEligible: isOnLandmass })[0] ??
+    findNeighbors({ isEligible: isGeneralOrFirstAid })[0];
+  if (!primary) throw new Error('index must include a facility of kind "general"');
   return primary;
 }
 
-/**
- * The five nearest facilities, and the primary one, which may rank beyond them. Equal distances
- * keep the order of `facilities`, which in the catalog is by id.
- */
+/** The five nearest facilities, ties by id, and the primary one, which may rank beyond them. */
 export function findNearestFacilities(
   origin: Coordinates,
-  facilities: readonly Facility[] = FACILITIES,
+  index: SpatialIndex<Facility> = getCatalogIndex(),
 ): NearestFacilities {
   const landmass = getLandmass(origin);
-  const neighbors = findNearestNeighbors(origin, facilities, { count: NEAREST_MATCH_COUNT });
+  const findNeighbors = createNeighborFinder(origin, index);
+  const neighbors = findNeighbors({ count: NEAREST_MATCH_COUNT });
   return {
     nearestMatches: neighbors.map((neighbor) => createMatch(neighbor, landmass)),
-    primaryMatch: createMatch(findPrimary(origin, landmass, facilities), landmass),
+    primaryMatch: createMatch(findPrimary(findNeighbors, landmass), landmass),
   };
 }
 
@@ -80,10 +81,11 @@ export function findDedicatedMatches(
   listedMatches: readonly FacilityMatch[],
 ): FacilityMatch[] {
   const landmass = getLandmass(origin);
+  const findNeighbors = createNeighborFinder(origin, getCatalogIndex());
   const dedicatedMatches: FacilityMatch[] = [];
 
   for (const kind of DEDICATED_KINDS) {
-    const [neighbor] = findNearestNeighbors(origin, FACILITIES, {
+    const [neighbor] = findNeighbors({
       maxDistanceKm: DEDICATED_RADIUS_KM,
       isEligible: (facility) =>
         (facility.kind === kind || facility.alsoServes === kind) &&
@@ -92,7 +94,7 @@ export function findDedicatedMatches(
     if (!neighbor) continue;
 
     const isListed = [...listedMatches, ...dedicatedMatches].some(
-      (match) => match.facility.id === neighbor.candidate.id,
+      (match) => match.facility.id === neighbor.item.id,
     );
     if (!isListed) dedicatedMatches.push(createMatch(neighbor, landmass));
   }

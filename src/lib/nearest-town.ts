@@ -1,9 +1,13 @@
 import type { Coordinates } from './coordinates';
 import { getTerritory } from './coverage';
-import { getKmPerLongitudeDegree, KM_PER_LATITUDE_DEGREE } from './distance';
+import {
+  getBoundsAround,
+  getDistanceKm,
+  getKmPerLongitudeDegree,
+  KM_PER_LATITUDE_DEGREE,
+} from './distance';
 import { getLandmass } from './landmass';
-import { findNearestNeighbors } from './nearest-neighbors';
-import { getTowns, type Town } from './towns';
+import { getTownsInBounds, type Town } from './towns';
 
 const COMPASS_DIRECTIONS = [
   'north',
@@ -44,12 +48,11 @@ export function findNearestTown(position: Coordinates): NearestTown | null {
   if (getTerritory(position) !== 'italy') return null;
 
   const landmass = getLandmass(position);
-  const [neighbor] = findNearestNeighbors(position, getTowns(), {
-    maxDistanceKm: MAX_DISTANCE_KM,
-    isEligible: (town) => getLandmass(town) === landmass,
-  });
-  if (!neighbor) return null;
-
-  const { candidate: town, distanceKm } = neighbor;
-  return { town, distanceKm, direction: getCompassDirection(town, position) };
+  const nearest = getTownsInBounds(getBoundsAround(position, MAX_DISTANCE_KM))
+    .map((town) => ({ town, distanceKm: getDistanceKm(position, town) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .find(
+      ({ town, distanceKm }) => distanceKm <= MAX_DISTANCE_KM && getLandmass(town) === landmass,
+    );
+  return nearest ? { ...nearest, direction: getCompassDirection(nearest.town, position) } : null;
 }

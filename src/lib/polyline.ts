@@ -1,11 +1,16 @@
 import type { Coordinates } from './coordinates';
-import { getKmPerLongitudeDegree, KM_PER_LATITUDE_DEGREE } from './distance';
+import {
+  getBoundsAround,
+  getKmPerLongitudeDegree,
+  KM_PER_LATITUDE_DEGREE,
+  type Bounds,
+} from './distance';
 
 /** A GeoJSON position. */
 export type Vertex = [lon: number, lat: number];
 
 /** A run of consecutive vertices with its bounding box, so that a query can skip the whole run. */
-type Section = { vertices: Vertex[]; south: number; north: number; west: number; east: number };
+type Section = Bounds & { vertices: Vertex[] };
 
 export type Polyline = Section[];
 
@@ -73,10 +78,7 @@ function getDistanceFromOrigin(start: PlanePoint, end: PlanePoint): number {
  */
 export function isNearPolyline(point: Coordinates, polyline: Polyline, radiusKm: number): boolean {
   const kmPerLongitudeDegree = getKmPerLongitudeDegree(point.lat);
-  const south = point.lat - radiusKm / KM_PER_LATITUDE_DEGREE;
-  const north = point.lat + radiusKm / KM_PER_LATITUDE_DEGREE;
-  const west = point.lon - radiusKm / kmPerLongitudeDegree;
-  const east = point.lon + radiusKm / kmPerLongitudeDegree;
+  const { south, north, west, east } = getBoundsAround(point, radiusKm);
 
   for (const section of polyline) {
     if (section.north < south || section.south > north) continue;

@@ -8,7 +8,7 @@ const PARTICLES = [
   'am an der im ob',
 ].flatMap((group) => group.split(' '));
 
-const SAINT_ABBREVIATIONS = ['s', 'ss', 'st'];
+const SAINT_ABBREVIATIONS = ['s', 'ss', 'st', 'sta', 'sto'];
 const SAINT_WORDS = 'san sant santa santo santi santissima santissimo saint sankt'.split(' ');
 
 const ANY_PARTICLES = `(?:(?:${PARTICLES.join('|')}) )*`;
@@ -51,6 +51,11 @@ function createWordSources(words: string[]): string[] {
   });
 }
 
+/** Matches a name with a word that starts with each of `words`, in order: `s giov rot`. */
+export function createOrderedWordsPattern(words: string[]): RegExp {
+  return new RegExp(createWordSources(words).join('.*'));
+}
+
 /** One pattern for each word except particles, matching the start of any word of a name. */
 export function createWordStartPatterns(words: string[]): RegExp[] {
   return createWordSources(words).map((source) => new RegExp(source));
@@ -59,11 +64,4 @@ export function createWordStartPatterns(words: string[]): RegExp[] {
 /** Like `createWordStartPatterns`, but each match must also end at the end of a word. */
 export function createWholeWordPatterns(words: string[]): RegExp[] {
   return createWordSources(words).map((source) => new RegExp(`${source}\\b`));
-}
-
-export function matchesAll(text: string, patterns: RegExp[]): boolean {
-  for (const pattern of patterns) {
-    if (!pattern.test(text)) return false;
-  }
-  return true;
 }

@@ -1,30 +1,44 @@
+import { createLazyGetter } from './lazy-value';
 import {
   createFullNamePattern,
   createNameStartPattern,
-  createWordStartPatterns,
-  matchesAll,
+  createOrderedWordsPattern,
 } from './search-patterns';
+import { NO_MATCH, selectBestRanked } from './search-ranking';
 import { splitQuery } from './search-text';
-import { getTowns, getTownSpellings, type Town } from './towns';
+import { getTown, type Town } from './towns';
+
+export type TownSearchIndex = {
+  /** Towns with a word that starts with the letter in any spelling, largest first. */
+  townIndexesByInitial: Record<string, number[]>;
+  /**
+   * Normalised Italian name, official second name and aliases. A town is absent when its only
+   * spelling is its name in lower case.
+   */
+  spellingsByTownIndex: Record<number, string[]>;
+};
 
 const MAX_RESULT_COUNT = 50;
 const PROVINCE_CODE_LENGTH = 2;
 
-/** Lower is better. */
-const RANK = { verbatim: 0, fullName: 1, nameStart: 2, anyWords: 3, none: Infinity };
+const RANK = { verbatim: 0, fullName: 1, nameStart: 2, someWords: 3, none: NO_MATCH };
 
 type SpellingRanker = (spelling: string, province: string) => number;
+
+const getSearchIndex = createLazyGetter((): TownSearchIndex =>
+  require('../../assets/data/town-search-index.json'),
+);
 
 function createNameRanker(words: string[]): (spelling: string) => number {
   const fullNamePattern = createFullNamePattern(words);
   const nameStartPattern = createNameStartPattern(words);
-  const wordStartPatterns = createWordStartPatterns(words);
+  const orderedWordsPattern = createOrderedWordsPattern(words);
 
   return (spelling) => {
     if (nameStartPattern.test(spelling)) {
       return fullNamePattern.test(spelling) ? RANK.fullName : RANK.nameStart;
     }
-    return matchesAll(spelling, wordStartPatterns) ? RANK.anyWords : RANK.none;
+    return orderedWordsPattern.test(spelling) ? RANK.someWords : RANK.none;
   };
 }
 
@@ -42,32 +56,29 @@ function createSpellingRanker(words: string[]): SpellingRanker {
     const rankWithProvince = rankNameBeforeProvince(spelling);
     // `san pa` more likely starts San Paolo than asks for every San… in the province of Palermo.
     const isPartialName = rankWithProvince === RANK.nameStart;
-    return Math.min(rank, isPartialName ? RANK.anyWords : rankWithProvince);
+    return Math.min(rank, isPartialName ? RANK.someWords : rankWithProvince);
   };
 }
 
-/** Towns that match `query`: full names, then name starts, then any words; larger towns first. */
+/** Towns that match `query`: full names, then name starts, then some words; larger towns first. */
 export function searchTowns(query: string): Town[] {
   const words = splitQuery(query);
-  if (words.length === 0) return [];
+  const initial = words[0]?.charAt(0);
+  if (!initial) return [];
 
+  const { townIndexesByInitial, spellingsByTownIndex } = getSearchIndex();
   const verbatimName = query.trim().toLowerCase();
   const rankSpelling = createSpellingRanker(words);
-  const spellingsByName = getTownSpellings();
-  const rankTown = ({ name, province }: Town): number => {
+  const rankTown = (townIndex: number): number => {
+    const { name, province } = getTown(townIndex);
     const lowerCaseName = name.toLowerCase();
     if (lowerCaseName === verbatimName) return RANK.verbatim;
 
-    const spellings = spellingsByName[name];
+    const spellings = spellingsByTownIndex[townIndex];
     if (!spellings) return rankSpelling(lowerCaseName, province);
     return Math.min(...spellings.map((spelling) => rankSpelling(spelling, province)));
   };
 
-  // `getTowns` is ordered by population, so grouping by rank needs no sort.
-  const townsByRank: Town[][] = [];
-  for (const town of getTowns()) {
-    const rank = rankTown(town);
-    if (rank !== RANK.none) (townsByRank[rank] ??= []).push(town);
-  }
-  return townsByRank.flat().slice(0, MAX_RESULT_COUNT);
+  const candidates = townIndexesByInitial[initial] ?? [];
+  return selectBestRanked(candidates, rankTown, MAX_RESULT_COUNT).map(getTown);
 }
