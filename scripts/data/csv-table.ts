@@ -21,7 +21,7 @@ export function assertNoProblems(path: string, problems: CellProblem[]): void {
 }
 
 function readCellRows(path: string): TableRow<string[]>[] {
-  const text = readFileSync(path, 'utf8');
+  const text = readFileSync(path, 'utf8').replace(/\r\n?/g, '\n');
   // Blank rows mislead the delimiter guess, but row numbers must count them: hence two passes.
   const { delimiter } = Papa.parse(text, { skipEmptyLines: 'greedy', preview: 10 }).meta;
   const { data, errors } = Papa.parse<string[]>(text, {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import type { Boundaries } from '../../src/lib/territory';
-import type { Town, TownTable } from '../../src/lib/towns';
+import { COORDINATE_SCALE, type Town, type TownTable } from '../../src/lib/towns';
 import { degreesCell, integerCell, provinceCell, requiredTextCell, textCell } from './cell-schemas';
 import { assertNoProblems, readTable } from './csv-table';
 import { findDuplicates, findPointsOutsideItaly } from './row-checks';
@@ -58,8 +58,8 @@ export function createTownTable(towns: Town[]): TownTable {
     names: towns.map(({ name }) => name),
     provinces: towns.map(({ province }) => province),
     populations: towns.map(({ population }) => population),
-    latitudes: towns.map(({ lat }) => lat),
-    longitudes: towns.map(({ lon }) => lon),
+    latitudes: towns.map(({ lat }) => Math.round(lat * COORDINATE_SCALE)),
+    longitudes: towns.map(({ lon }) => Math.round(lon * COORDINATE_SCALE)),
     otherNamesByIndex: Object.fromEntries(
       towns.flatMap(({ otherName }, townIndex) => (otherName ? [[townIndex, otherName]] : [])),
     ),

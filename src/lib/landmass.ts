@@ -1,6 +1,6 @@
 import type { Coordinates } from './coordinates';
 import { createLazyGetter } from './lazy-value';
-import { createPolyline, isInsideRing, type Vertex } from './polyline';
+import { createPolyline, getBounds, isInsideRing, type Vertex } from './polyline';
 
 export type IslandOutline = { name: string; ring: Vertex[] };
 
@@ -8,7 +8,11 @@ const MAINLAND = 'mainland';
 
 const getIslands = createLazyGetter(() => {
   const outlines: IslandOutline[] = require('../../assets/data/landmasses.json');
-  return outlines.map(({ name, ring }) => ({ name, ring: createPolyline(ring) }));
+  return outlines.map(({ name, ring }) => ({
+    name,
+    bounds: getBounds(ring),
+    ring: createPolyline(ring),
+  }));
 });
 
 /**
@@ -16,5 +20,9 @@ const getIslands = createLazyGetter(() => {
  * The data has no mainland coastline, so open water and foreign islands also read as mainland.
  */
 export function getLandmass(point: Coordinates): string {
-  return getIslands().find((island) => isInsideRing(point, island.ring))?.name ?? MAINLAND;
+  const { lat } = point;
+  const island = getIslands().find(
+    ({ bounds, ring }) => lat >= bounds.south && lat <= bounds.north && isInsideRing(point, ring),
+  );
+  return island?.name ?? MAINLAND;
 }

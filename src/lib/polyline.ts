@@ -16,11 +16,10 @@ export type Polyline = Section[];
 
 const SEGMENTS_PER_SECTION = 64;
 
-function createSection(vertices: Vertex[]): Section {
+export function getBounds(vertices: Vertex[]): Bounds {
   const longitudes = vertices.map((vertex) => vertex[0]);
   const latitudes = vertices.map((vertex) => vertex[1]);
   return {
-    vertices,
     south: Math.min(...latitudes),
     north: Math.max(...latitudes),
     west: Math.min(...longitudes),
@@ -31,7 +30,8 @@ function createSection(vertices: Vertex[]): Section {
 export function createPolyline(vertices: Vertex[]): Polyline {
   const sections: Section[] = [];
   for (let start = 0; start < vertices.length - 1; start += SEGMENTS_PER_SECTION) {
-    sections.push(createSection(vertices.slice(start, start + SEGMENTS_PER_SECTION + 1)));
+    const sectionVertices = vertices.slice(start, start + SEGMENTS_PER_SECTION + 1);
+    sections.push({ ...getBounds(sectionVertices), vertices: sectionVertices });
   }
   return sections;
 }

@@ -14,5 +14,5 @@ export function selectBestRanked<Item>(
     const rank = getRank(item);
     if (rank !== NO_MATCH) (itemsByRank[rank] ??= []).push(item);
   }
-  return itemsByRank.flat().slice(0, maxCount);
+  return itemsByRank.flatMap((rankItems) => rankItems.slice(0, maxCount)).slice(0, maxCount);
 }

@@ -6,7 +6,7 @@ import {
 } from './search-patterns';
 import { NO_MATCH, selectBestRanked } from './search-ranking';
 import { splitQuery } from './search-text';
-import { getTown, type Town } from './towns';
+import { getTown, getTownTable, type Town } from './towns';
 
 export type TownSearchIndex = {
   /** Towns with a word that starts with the letter in any spelling, largest first. */
@@ -67,13 +67,14 @@ export function searchTowns(query: string): Town[] {
   if (!initial) return [];
 
   const { townIndexesByInitial, spellingsByTownIndex } = getSearchIndex();
+  const { names, provinces } = getTownTable();
   const verbatimName = query.trim().toLowerCase();
   const rankSpelling = createSpellingRanker(words);
   const rankTown = (townIndex: number): number => {
-    const { name, province } = getTown(townIndex);
-    const lowerCaseName = name.toLowerCase();
+    const lowerCaseName = names[townIndex]?.toLowerCase() ?? '';
     if (lowerCaseName === verbatimName) return RANK.verbatim;
 
+    const province = provinces[townIndex] ?? '';
     const spellings = spellingsByTownIndex[townIndex];
     if (!spellings) return rankSpelling(lowerCaseName, province);
     return Math.min(...spellings.map((spelling) => rankSpelling(spelling, province)));

@@ -19,14 +19,19 @@ export type TownTable = {
   names: string[];
   provinces: string[];
   populations: number[];
+  /** Degrees times `COORDINATE_SCALE`: integers take half the bytecode of decimals. */
   latitudes: number[];
   longitudes: number[];
   otherNamesByIndex: Record<number, string>;
 };
 
-const getTownTable = createLazyGetter((): TownTable => require('../../assets/data/towns.json'));
+export const COORDINATE_SCALE = 100_000;
 
-function getCell<Value>(column: Value[], townIndex: number): Value {
+export const getTownTable = createLazyGetter((): TownTable =>
+  require('../../assets/data/towns.json'),
+);
+
+function getTownField<Value>(column: Value[], townIndex: number): Value {
   const value = column[townIndex];
   if (value === undefined) throw new RangeError(`townIndex ${townIndex} is out of range`);
   return value;
@@ -35,12 +40,12 @@ function getCell<Value>(column: Value[], townIndex: number): Value {
 export function getTown(townIndex: number): Town {
   const table = getTownTable();
   return {
-    name: getCell(table.names, townIndex),
+    name: getTownField(table.names, townIndex),
     otherName: table.otherNamesByIndex[townIndex] ?? null,
-    province: getCell(table.provinces, townIndex),
-    population: getCell(table.populations, townIndex),
-    lat: getCell(table.latitudes, townIndex),
-    lon: getCell(table.longitudes, townIndex),
+    province: getTownField(table.provinces, townIndex),
+    population: getTownField(table.populations, townIndex),
+    lat: getTownField(table.latitudes, townIndex) / COORDINATE_SCALE,
+    lon: getTownField(table.longitudes, townIndex) / COORDINATE_SCALE,
   };
 }
 
@@ -52,9 +57,10 @@ export const getTowns = createLazyGetter((): readonly Town[] =>
 export function getTownsInBounds({ south, north, west, east }: Bounds): Town[] {
   const { latitudes, longitudes } = getTownTable();
   const towns: Town[] = [];
-  latitudes.forEach((lat, townIndex) => {
+  latitudes.forEach((scaledLat, townIndex) => {
+    const lat = scaledLat / COORDINATE_SCALE;
     if (lat < south || lat > north) return;
-    const lon = getCell(longitudes, townIndex);
+    const lon = getTownField(longitudes, townIndex) / COORDINATE_SCALE;
     if (lon >= west && lon <= east) towns.push(getTown(townIndex));
   });
   return towns;
