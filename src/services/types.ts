@@ -113,7 +113,7 @@ export type Services = {
   screenReader: ScreenReaderService;
   /** `null` when the build has no routing URL. */
   routeProvider: RouteProvider | null;
-  /** `false` only in the background, not while a system prompt covers the app. */
+  /** `false` in the background, and on Android also under a permission prompt. */
   isForeground: SystemValue<boolean>;
   fontScale: SystemValue<number>;
   getLocale: () => DeviceLocale;

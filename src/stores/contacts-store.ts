@@ -1,0 +1,105 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { ContactDetails, SosContact } from '@/lib/sos-contact';
+import type { Persistence } from '@/stores/persistence';
+import { STORED_VALUES } from '@/stores/stored-values';
+
+export type ContactList =
+  { status: 'loading' } | { status: 'unreadable' } | { status: 'loaded'; contacts: SosContact[] };
+
+/** Every change rejects when it cannot be stored, and leaves `list` as it was. */
+type ContactsState = {
+  list: ContactList;
+  loadContacts: () => Promise<void>;
+  addContact: (details: ContactDetails) => Promise<void>;
+  updateContact: (id: string, details: ContactDetails) => Promise<void>;
+  deleteContact: (id: string) => Promise<void>;
+  deleteAllContacts: () => Promise<void>;
+};
+
+export function createContactsStore(
+  persistence: Persistence,
+  createUuid: () => string,
+): StoreApi<ContactsState> {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  /** Runs operations one at a time, so that none writes a list that another has outdated. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  function writeInstallationMarker(): Promise<void> {
+    return persistence.writeValue(STORED_VALUES.installationMarker, true);
+  }
+
+  /** The iOS keychain survives an uninstall; the marker, in settings storage, does not. */
+  async function removeEarlierInstallationContacts(): Promise<void> {
+    const isMarkerAbsent = await persistence.readValue(STORED_VALUES.installationMarker).then(
+      (marker) => marker === null,
+      () => false,
+    );
+    if (!isMarkerAbsent) return;
+    await persistence.removeValue(STORED_VALUES.contacts);
+    // `changeContacts` writes the marker again before any contact depends on it.
+    await writeInstallationMarker().catch(() => undefined);
+  }
+
+  return createStore<ContactsState>((set, get) => {
+    function changeContacts(change: (contacts: SosContact[]) => SosContact[]): Promise<void> {
+      return enqueueOperation(async () => {
+        const { list } = get();
+        if (list.status !== 'loaded') {
+          throw new Error(`Cannot change contacts while list.status is "${list.status}"`);
+        }
+        // A list that fails its own schema would be unreadable at the next launch.
+        const contacts = STORED_VALUES.contacts.schema.parse(change(list.contacts));
+        // Without the marker, the next launch would remove these contacts as leftovers.
+        await writeInstallationMarker();
+        await persistence.writeValue(STORED_VALUES.contacts, contacts);
+        set({ list: { status: 'loaded', contacts } });
+      });
+    }
+
+    return {
+      list: { status: 'loading' },
+
+      loadContacts: () =>
+        enqueueOperation(async () => {
+          set({ list: { status: 'loading' } });
+          try {
+            await removeEarlierInstallationContacts();
+            const contacts = await persistence.readValue(STORED_VALUES.contacts);
+            set({ list: { status: 'loaded', contacts: contacts ?? [] } });
+          } catch {
+            set({ list: { status: 'unreadable' } });
+          }
+        }),
+
+      addContact: (details) =>
+        changeContacts((contacts) => {
+          const now = new Date().toISOString();
+          return [...contacts, { ...details, id: createUuid(), createdAt: now, updatedAt: now }];
+        }),
+
+      updateContact: (id, details) =>
+        changeContacts((contacts) =>
+          contacts.map((contact) =>
+            contact.id === id
+              ? { ...contact, ...details, updatedAt: new Date().toISOString() }
+              : contact,
+          ),
+        ),
+
+      deleteContact: (id) =>
+        changeContacts((contacts) => contacts.filter((contact) => contact.id !== id)),
+
+      deleteAllContacts: () =>
+        enqueueOperation(async () => {
+          await persistence.removeValue(STORED_VALUES.contacts);
+          set({ list: { status: 'loaded', contacts: [] } });
+        }),
+    };
+  });
+}
