@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Typography } from '@/components/ui/typography';
+import { useFormat } from '@/hooks/use-format';
+import { useHandoffs } from '@/hooks/use-handoffs';
+import { useNearestTown } from '@/hooks/use-nearest-town';
+import { useNow } from '@/hooks/use-now';
+import { useIsLargeText } from '@/hooks/use-system-state';
+import { formatCoordinates } from '@/lib/coordinates';
+import { isFixFresh, type PositionFix } from '@/lib/position-fix';
+import { joinSpokenParts } from '@/lib/spoken-text';
+import { describeNearestTown } from '@/components/location/describe-nearest-town';
+
+type Props = { fix: PositionFix; onOpen: () => void };
+
+export function CoordinatesCard({ fix, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatFixAge, formatFixDetails } = useFormat();
+  const { copyText } = useHandoffs();
+  const nowMs = useNow();
+  const isLargeText = useIsLargeText();
+  const nearestTown = useNearestTown(fix);
+
+  const coordinates = formatCoordinates(fix);
+  const details = formatFixDetails(fix, nowMs);
+  const townText = nearestTown && describeNearestTown(nearestTown, t);
+  const staleText = isFixFresh(fix, nowMs)
+    ? null
+    : t('position.stale.title', { age: formatFixAge(fix, nowMs) });
+
+  return (
+    <View
+      className={`gap-3 rounded-card bg-card p-4 ${isLargeText ? '' : 'flex-row items-center'}`}
+    >
+      <Pressable
+        role="button"
+        aria-label={joinSpokenParts([
+          t('whereAmI.title'),
+          staleText,
+          coordinates,
+          details,
+          townText,
+        ])}
+        onPress={() => onOpen()}
+        className={`gap-1 active:opacity-60 ${isLargeText ? '' : 'flex-1'}`}
+      >
+        <Typography variant="caption" color="muted-foreground">
+          {t('whereAmI.title')}
+        </Typography>
+        <Typography variant="title">{coordinates}</Typography>
+        {staleText && (
+          <Typography variant="label" color="warning-foreground">
+            {staleText}
+          </Typography>
+        )}
+        <Typography variant="secondary" color="muted-foreground">
+          {[details, townText].filter(Boolean).join('\n')}
+        </Typography>
+      </Pressable>
+      <IconButton
+        icon="copy"
+        tone="neutral"
+        label={t('common.copyCoordinates')}
+        onPress={() => copyText(coordinates)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+
+import type { NearestTown } from '@/lib/nearest-town';
+
+/** Never says "in" or "near" the town: the nearest centre is often another municipality's. */
+export function describeNearestTown(
+  { town, distanceKm, direction }: NearestTown,
+  t: TFunction,
+): string {
+  const name = `${town.name} (${town.province})`;
+  if (distanceKm < 1) return t('whereAmI.underOneKm', { town: name });
+  return t('whereAmI.fromTown', {
+    distance: Math.round(distanceKm),
+    direction: t(`whereAmI.directions.${direction}`),
+    town: name,
+  });
+}

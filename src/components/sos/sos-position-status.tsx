@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LocatingNotice } from '@/components/location/locating-notice';
+import { FixAgeNotice, LowAccuracyNotice } from '@/components/location/position-notices';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useAppStore } from '@/hooks/use-app-store';
+import { useLocationSettings } from '@/hooks/use-location-settings';
+import { useNow } from '@/hooks/use-now';
+import type { PositionRequest } from '@/hooks/use-position-request';
+import { hasLowAccuracy, isFixFresh } from '@/lib/position-fix';
+import { isAccessBlocked } from '@/stores/location-access-store';
+
+type Props = { request: PositionRequest };
+
+export function SosPositionStatus({ request }: Props): ReactElement {
+  const { t } = useTranslation();
+  const openLocationSettings = useLocationSettings();
+  const nowMs = useNow();
+  const fix = useAppStore('position', (state) => state.fix);
+  const access = useAppStore('locationAccess', (state) => state.access);
+  if (request.status === 'locating') return <LocatingNotice hint={t('sos.locatingHint')} />;
+
+  const needsRefresh = !fix || !isFixFresh(fix, nowMs) || hasLowAccuracy(fix);
+  return (
+    <>
+      {fix && <FixAgeNotice fix={fix} requestStatus={request.status} />}
+      {fix && <LowAccuracyNotice fix={fix} />}
+      {!fix && <Notice icon="locationOff" tone="warning" body={t('sos.noPosition')} />}
+      {isAccessBlocked(access) && (
+        <Button
+          variant="secondary"
+          label={t('sos.turnOnLocation')}
+          onPress={openLocationSettings}
+        />
+      )}
+      {!isAccessBlocked(access) && needsRefresh && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('sos.refreshPosition')}
+          onPress={request.refresh}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import pinImage from '@assets/brand/pin.png';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/use-system-state';
+
+const PIN_TO_TILE_RATIO = 0.72;
+const RADIUS_TO_TILE_RATIO = 0.28;
+
+type Props = { size: number };
+
+export function PinMark({ size }: Props): ReactElement | null {
+  if (useIsLargeText()) return null;
+  return (
+    <View aria-hidden>
+      <Image source={pinImage} accessibilityLabel="" style={{ width: size, height: size }} />
+    </View>
+  );
+}
+
+export function BrandTile({ size }: Props): ReactElement | null {
+  if (useIsLargeText()) return null;
+  return (
+    <View
+      className="items-center justify-center bg-primary"
+      style={{ width: size, height: size, borderRadius: size * RADIUS_TO_TILE_RATIO }}
+    >
+      <PinMark size={size * PIN_TO_TILE_RATIO} />
+    </View>
+  );
+}

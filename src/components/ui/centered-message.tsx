@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { Typography } from '@/components/ui/typography';
+import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { useAnnouncement } from '@/hooks/use-screen-reader';
+
+type Props = { icon: IconName; tone: Tone; title: string; body: string };
+
+/** An empty state or an outcome. */
+export function CenteredMessage({ icon, tone, title, body }: Props): ReactElement {
+  useAnnouncement(`${title}. ${body}`);
+  return (
+    <View className="items-center gap-4 py-5">
+      <IconTile icon={icon} tone={tone} size="large" />
+      <View className="gap-2 self-stretch">
+        <Typography role="heading" variant="headline" className="text-center">
+          {title}
+        </Typography>
+        <Typography color="muted-foreground" className="text-center">
+          {body}
+        </Typography>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useIsLargeText } from '@/hooks/use-system-state';
+
+/** Leaves the focused field's error and number preview visible above the keyboard. */
+const KEYBOARD_CLEARANCE_PX = 110;
+
+type Props = {
+  header?: ReactNode;
+  footer?: ReactNode;
+  isForm?: boolean;
+  /** For a footer that long content must not push out of sight. */
+  isFooterAlwaysPinned?: boolean;
+  children: ReactNode;
+};
+
+/**
+ * Pins `header` and `footer` around scrolling content. With large text both scroll too, since they
+ * would leave no room for it; in a form the footer scrolls, so the keyboard never hides it.
+ */
+export function ScreenLayout({
+  header,
+  footer,
+  isForm = false,
+  isFooterAlwaysPinned = false,
+  children,
+}: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isFooterPinned = isFooterAlwaysPinned || (!isLargeText && !isForm);
+  const headerView = header ? <View className="px-5 pb-3 pt-2">{header}</View> : null;
+  const footerView = footer ? <View className="gap-2.5 px-5 pt-2.5">{footer}</View> : null;
+  const scrollProps = {
+    contentContainerStyle: { flexGrow: 1 },
+    keyboardShouldPersistTaps: 'handled',
+    // Lets a hardware keyboard scroll a screen that has no control in it.
+    tabIndex: 0,
+    accessible: false,
+    children: (
+      <>
+        {isLargeText && headerView}
+        <View className="grow gap-3 px-5 pb-2">{children}</View>
+        {!isFooterPinned && footerView}
+      </>
+    ),
+  } as const;
+
+  return (
+    <View className="flex-1 bg-background">
+      {!isLargeText && headerView}
+      {isForm ? (
+        <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE_PX} {...scrollProps} />
+      ) : (
+        <ScrollView {...scrollProps} />
+      )}
+      {isFooterPinned && footerView}
+    </View>
+  );
+}

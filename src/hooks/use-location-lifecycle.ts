@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+
+import { useAppStore } from '@/hooks/use-app-store';
+import { useIsForeground } from '@/hooks/use-system-state';
+import { isAccessGranted } from '@/stores/location-access-store';
+
+/** Rechecks the permission on each return to the app, and tracks only in the foreground. */
+export function useLocationLifecycle(hasAcceptedTerms: boolean): void {
+  const isForeground = useIsForeground();
+  const checkAccess = useAppStore('locationAccess', (state) => state.checkAccess);
+  const isGranted = useAppStore('locationAccess', (state) => isAccessGranted(state.access));
+  const isTrackingEnabled = useAppStore('settings', (state) => state.trackingEnabled);
+  const startTracking = useAppStore('position', (state) => state.startTracking);
+  const shouldTrack = hasAcceptedTerms && isForeground && isGranted && isTrackingEnabled;
+
+  useEffect(() => {
+    if (isForeground) void checkAccess();
+  }, [isForeground, checkAccess]);
+
+  useEffect(() => (shouldTrack ? startTracking() : undefined), [shouldTrack, startTracking]);
+}

@@ -1,0 +1,24 @@
+import { useSyncExternalStore } from 'react';
+import { z } from 'zod';
+
+import { readOrDefault } from '@/lib/safe-read';
+import { useServices } from '@/providers/services-provider';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+const fontScaleSchema = z.number().positive();
+
+export function useIsForeground(): boolean {
+  const { subscribe, getValue } = useServices().isForeground;
+  return useSyncExternalStore(subscribe, getValue);
+}
+
+export function useFontScale(): number {
+  const { subscribe, getValue } = useServices().fontScale;
+  return useSyncExternalStore(subscribe, () => readOrDefault(getValue, fontScaleSchema, 1));
+}
+
+/** With large text, side-by-side layouts stack and decoration is left out. */
+export function useIsLargeText(): boolean {
+  return useFontScale() >= LARGE_TEXT_SCALE;
+}

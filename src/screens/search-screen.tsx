@@ -1,0 +1,75 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DirectoryRow } from '@/components/search/directory-row';
+import { CenteredMessage } from '@/components/ui/centered-message';
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField } from '@/components/ui/text-field';
+import { TitleBar } from '@/components/ui/title-bar';
+import { useAnnouncement } from '@/hooks/use-screen-reader';
+import { useIsLargeText } from '@/hooks/use-system-state';
+import { searchDirectory } from '@/lib/directory-search';
+
+const ESTIMATED_ROW_HEIGHT_PX = 72;
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const [query, setQuery] = useState('');
+  const isQueryEmpty = query.trim() === '';
+  const items = isQueryEmpty ? [] : searchDirectory(query);
+  const count = items.filter(({ type }) => type !== 'heading').length;
+  const emptyState = isQueryEmpty ? 'empty' : 'noMatch';
+  useAnnouncement(count > 0 ? t('search.resultCount', { count }) : null);
+
+  const header = (
+    <View className="gap-3 px-5 py-2">
+      <TitleBar title={t('search.title')} />
+      <TextField
+        autoFocus
+        label={t('search.field')}
+        icon="search"
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="search"
+        action={
+          query !== '' && (
+            <IconButton icon="close" label={t('search.clear')} onPress={() => setQuery('')} />
+          )
+        }
+      />
+    </View>
+  );
+
+  return (
+    <View className="flex-1 bg-background">
+      {!isLargeText && header}
+      <LegendList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <DirectoryRow item={item} />}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        recycleItems
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={{ flex: 1 }}
+        ListHeaderComponent={isLargeText ? header : null}
+        ListEmptyComponent={
+          <View className="px-5">
+            <CenteredMessage
+              icon="search"
+              tone={isQueryEmpty ? 'success' : 'neutral'}
+              title={t(`search.${emptyState}.title`)}
+              body={t(`search.${emptyState}.body`)}
+            />
+          </View>
+        }
+      />
+    </View>
+  );
+}
