@@ -1,3 +1,6 @@
+// Messages and screens show local times.
+process.env.TZ = 'Europe/Rome';
+
 const moduleNameMapper = {
   '\\.css$': '<rootDir>/test/support/empty-module.js',
   '^@/(.*)$': '<rootDir>/src/$1',
