@@ -18,6 +18,7 @@ describe('searchFacilities', () => {
     ['bambin gesu', 'Ospedale Pediatrico Bambino Gesù'],
     ['careggi florence', 'Ospedale Careggi'],
     ['Krankenhaus Bozen', 'Ospedale di Bolzano'],
+    ['ospedale di corigliano', 'Ospedale di Corigliano'],
     ['ostia', 'Ospedale Grassi di Ostia'],
   ])('%p finds %s first', (query, expected) => {
     expect(searchFacilities(query)[0]?.name).toBe(expected);

@@ -16,7 +16,14 @@ export type FacilitySearchEntry = { facilityIndex: number; searchText: string };
 
 const MAX_RESULT_COUNT = 30;
 
-const RANK = { place: 0, wholeWords: 1, wordStartsInName: 2, wordStarts: 3, none: NO_MATCH };
+const RANK = {
+  place: 0,
+  wholeWordsInName: 1,
+  wholeWords: 2,
+  wordStartsInName: 3,
+  wordStarts: 4,
+  none: NO_MATCH,
+};
 
 /** People type these before any hospital's name: `ospedale gemelli` is a "Policlinico". */
 const GENERIC_WORDS = [
@@ -49,6 +56,7 @@ function createEntryRanker(words: string[]): (entry: FacilitySearchEntry) => num
 
     const [nameText = '', ...placeTexts] = searchText.split(',');
     if (placeTexts.some((placeText) => fullNamePattern.test(placeText))) return RANK.place;
+    if (matchesAll(nameText, wholeWordPatterns)) return RANK.wholeWordsInName;
     if (matchesAll(searchText, wholeWordPatterns)) return RANK.wholeWords;
     return matchesAll(nameText, wordStartPatterns) ? RANK.wordStartsInName : RANK.wordStarts;
   };

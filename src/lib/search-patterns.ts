@@ -12,21 +12,22 @@ const SAINT_ABBREVIATIONS = ['s', 'ss', 'st', 'sta', 'sto'];
 const SAINT_WORDS = 'san sant santa santo santi santissima santissimo saint sankt'.split(' ');
 
 const ANY_PARTICLES = `(?:(?:${PARTICLES.join('|')}) )*`;
-/** Allowed between any two typed letters, so spaces, apostrophes and particles are optional. */
-const OPTIONAL_GAP = `(?: ${ANY_PARTICLES})?`;
+/** Between typed words only: repeated between letters, it makes patterns slow to compile. */
+const WORD_GAP = `(?: ${ANY_PARTICLES})?`;
 const ANY_SAINT_WORD = `(?:${SAINT_WORDS.join('|')}|(?:${SAINT_ABBREVIATIONS.join('|')})\\b)`;
 
+/** Spaces, apostrophes and hyphens may be left out: `laquila`, `sangimignano`. */
 function createLettersSource(word: string): string {
-  return word.split('').join(OPTIONAL_GAP);
+  return word.split('').join(' ?');
 }
 
 /** The last word may be unfinished, so it is never an abbreviation or a particle. */
 function createPhraseSource(words: string[]): string {
   const wordSources = words.map((word, index) => {
     if (index === words.length - 1) return createLettersSource(word);
-    if (SAINT_ABBREVIATIONS.includes(word)) return `${ANY_SAINT_WORD}${OPTIONAL_GAP}`;
+    if (SAINT_ABBREVIATIONS.includes(word)) return `${ANY_SAINT_WORD}${WORD_GAP}`;
 
-    const source = `${createLettersSource(word)}${OPTIONAL_GAP}`;
+    const source = `${createLettersSource(word)}${WORD_GAP}`;
     return index > 0 && PARTICLES.includes(word) ? `(?:${source})?` : source;
   });
   return `^${ANY_PARTICLES}${wordSources.join('')}`;

@@ -57,6 +57,8 @@ const FIRST_RESULTS: Record<string, [query: string, expected: string][]> = {
   particles: [
     ['reggio emilia', "Reggio nell'Emilia RE"],
     ['reggio calabria', 'Reggio di Calabria RC'],
+    ['reggioemilia', "Reggio nell'Emilia RE"],
+    ['cassano adda', "Cassano d'Adda MI"],
     ['spezia', 'La Spezia SP'],
     ['santangelo lombardi', "Sant'Angelo dei Lombardi AV"],
     ['s. agata dei goti', "Sant'Agata de' Goti BN"],
