@@ -7,7 +7,7 @@ export const SEEDED_RUNS = { seed: 112, numRuns: 200 };
 const STEPS_PER_DEGREE = 100_000;
 
 /** `fc.double` is uniform over representable values, so it would cluster around zero. */
-export function createDegreesArbitrary(min: number, max: number): fc.Arbitrary<number> {
+function createDegreesArbitrary(min: number, max: number): fc.Arbitrary<number> {
   const range = {
     min: Math.round(min * STEPS_PER_DEGREE),
     max: Math.round(max * STEPS_PER_DEGREE),
