@@ -38,6 +38,7 @@ export default {
       full: '9999px',
     },
     fontSize: {
+      numeral: createFontSize(72, 80),
       display: createFontSize(36, 42),
       headline: createFontSize(28, 33),
       title: createFontSize(20, 25),

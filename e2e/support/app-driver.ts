@@ -16,9 +16,12 @@ export class AppDriver {
     const storage = createStorageContents({ termsAcceptedVersion: TERMS_VERSION, ...stored });
     const state = { languageCode: 'en', ...storage, ...setup };
     this.text = TRANSLATIONS[state.languageCode];
-    await this.page.addInitScript((initialState) => {
-      if (!localStorage.simulatedDevice) localStorage.simulatedDevice = initialState;
-    }, JSON.stringify(state));
+    // A file of the same origin gives access to localStorage before the app starts.
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
+      (text) => localStorage.setItem('simulatedDevice', text),
+      JSON.stringify(state),
+    );
     await this.page.goto('/');
     await this.page.addStyleTag({ content: '[data-testid="dev-overlay"] { display: none }' });
     await expect(this.getButton(this.text.call.button)).toBeVisible();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CatalogDateRow } from '@/components/facilities/catalog-date-row';
 import { FacilitySummaryCard } from '@/components/facilities/facility-summary-card';
 import { AbroadListNotice } from '@/components/location/abroad-notices';
 import { Button } from '@/components/ui/button';
@@ -12,7 +13,6 @@ import { InfoRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { TitleBar } from '@/components/ui/title-bar';
-import { CatalogDateRow } from '@/components/facilities/catalog-date-row';
 import { useHandoffs } from '@/hooks/use-handoffs';
 import { useNow } from '@/hooks/use-now';
 import { getAbroadCase } from '@/lib/abroad';

@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { useState, type ReactElement } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ const ESTIMATED_ROW_HEIGHT_PX = 72;
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const listRef = useRef<LegendListRef>(null);
   const [query, setQuery] = useState('');
   const isQueryEmpty = query.trim() === '';
   const items = isQueryEmpty ? [] : searchDirectory(query);
@@ -24,21 +25,28 @@ export function SearchScreen(): ReactElement {
   const emptyState = isQueryEmpty ? 'empty' : 'noMatch';
   useAnnouncement(count > 0 ? t('search.resultCount', { count }) : null);
 
+  function changeQuery(text: string): void {
+    setQuery(text);
+    // The best match is first, wherever the user had scrolled to.
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   const header = (
     <View className="gap-3 px-5 py-2">
       <TitleBar title={t('search.title')} />
       <TextField
         autoFocus
         label={t('search.field')}
+        placeholder={t('search.example')}
         icon="search"
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="search"
         action={
           query !== '' && (
-            <IconButton icon="close" label={t('search.clear')} onPress={() => setQuery('')} />
+            <IconButton icon="close" label={t('search.clear')} onPress={() => changeQuery('')} />
           )
         }
       />
@@ -49,6 +57,7 @@ export function SearchScreen(): ReactElement {
     <View className="flex-1 bg-background">
       {!isLargeText && header}
       <LegendList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

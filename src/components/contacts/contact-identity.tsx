@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/typography';
 import { TONES } from '@/constants/colors';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsCompact } from '@/hooks/use-system-state';
 import { formatPhoneNumber } from '@/lib/phone-number';
 import type { SosContact } from '@/lib/sos-contact';
 import { spellDigits } from '@/lib/spoken-text';
@@ -15,13 +15,13 @@ type Props = { contact: SosContact; index: number };
 
 export function ContactIdentity({ contact, index }: Props): ReactElement {
   const palette = usePalette();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const { fill, text } = BADGE_TONES[index] ?? TONES.neutral;
   const [initial = ''] = contact.name;
 
   return (
-    <View className="shrink grow basis-44 flex-row items-center gap-3">
-      {!isLargeText && (
+    <View className="flex-1 flex-row items-center gap-3">
+      {!isCompact && (
         <View
           aria-hidden
           className="size-10 items-center justify-center rounded-full"

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowCard } from '@/components/ui/card';
+import { Footnote } from '@/components/ui/footnote';
 import { InfoRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { OptionCard } from '@/components/ui/option-card';
-import { Footnote } from '@/components/ui/footnote';
 import { useDeviceLocale } from '@/hooks/use-device-locale';
 import { useLanguage } from '@/hooks/use-language';
 import { getCountryName } from '@/lib/country-name';

@@ -7,6 +7,7 @@ import { PrimaryFacilityCard } from '@/components/facilities/primary-facility-ca
 import { RowCard } from '@/components/ui/card';
 import { Footnote } from '@/components/ui/footnote';
 import { GroupHeading } from '@/components/ui/group-heading';
+import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
 import { getPrimaryReason } from '@/lib/facility-labels';
 import {
@@ -15,6 +16,9 @@ import {
   type FacilityMatch,
 } from '@/lib/facility-search';
 import type { SearchOrigin } from '@/navigation/routes';
+
+/** This many rows can push the primary facility's card off a small screen. */
+const MIN_OBSCURING_ROW_COUNT = 3;
 
 type Props = {
   origin: SearchOrigin;
@@ -57,6 +61,9 @@ export function NearestFacilityList({ origin, routeText }: Props): ReactElement 
 
   return (
     <>
+      {closerMatches.length >= MIN_OBSCURING_ROW_COUNT && (
+        <Notice icon="info" tone="info" body={t('results.primaryBelow')} />
+      )}
       <RowCard>{closerMatches.map(renderRow)}</RowCard>
       {!isPrimaryListed && <GroupHeading title={t('results.beyondList')} />}
       <PrimaryFacilityCard

@@ -11,6 +11,7 @@ import { TagList } from '@/components/ui/tag';
 import { Typography } from '@/components/ui/typography';
 import { useFormat } from '@/hooks/use-format';
 import { useHandoffs } from '@/hooks/use-handoffs';
+import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatLocality } from '@/lib/facility-labels';
 import type { FacilityMatch } from '@/lib/facility-search';
 import { joinSpokenParts } from '@/lib/spoken-text';
@@ -33,6 +34,7 @@ export function PrimaryFacilityCard({
   const { t } = useTranslation();
   const { formatKm } = useFormat();
   const { openNavigation } = useHandoffs();
+  const isLargeText = useIsLargeText();
   const { facility, isAcrossWater } = match;
   const tags = getFacilityTags(match, t);
   const distance = formatKm(match.distanceKm);
@@ -64,9 +66,9 @@ export function PrimaryFacilityCard({
           </Typography>
           <TagList tags={tags} />
         </View>
-        <Icon name="chevron" size={18} color="hero-muted-foreground" />
+        {!isLargeText && <Icon name="chevron" size={18} color="hero-muted-foreground" />}
       </Pressable>
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-3">
         <View aria-hidden className="max-w-full grow">
           <Typography variant="display" color="primary-foreground">
             {distance}
@@ -82,7 +84,7 @@ export function PrimaryFacilityCard({
             label={t('facility.go')}
             spokenLabel={t('facility.goTo', { name: facility.name })}
             onPress={() => openNavigation(facility)}
-            className="min-w-28 grow"
+            className="min-w-24 grow"
           />
         )}
       </View>

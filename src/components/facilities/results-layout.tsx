@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@/components/ui/footnote';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { TitleBar } from '@/components/ui/title-bar';
+import { Typography } from '@/components/ui/typography';
 
 type Props = { title: string; children: ReactNode };
 
@@ -12,7 +12,11 @@ export function ResultsLayout({ title, children }: Props): ReactElement {
   return (
     <ScreenLayout
       header={<TitleBar title={title} />}
-      footer={<Footnote isCentered text={t('call.advice')} />}
+      footer={
+        <Typography variant="label" className="text-center">
+          {t('call.advice')}
+        </Typography>
+      }
     >
       {children}
     </ScreenLayout>

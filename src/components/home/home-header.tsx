@@ -14,7 +14,7 @@ export function HomeHeader(): ReactElement {
   const titleRef = useTitleFocus(useIsFocused());
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2.5">
+    <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-2.5">
       <BrandTile size={38} />
       <Typography ref={titleRef} role="heading" variant="title" className="grow">
         {t('common.appName')}

@@ -6,19 +6,23 @@ import { PinMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Typography } from '@/components/ui/typography';
+import { useIsLargeText } from '@/hooks/use-system-state';
 
 type Props = { onSearch: () => void };
 
 export function SearchPromptCard({ onSearch }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <HeroCard>
-      <View className="mb-2 flex-row items-center gap-2">
-        <Typography variant="headline" color="primary-foreground" className="flex-1">
-          {t('home.prompt')}
-        </Typography>
-        <PinMark size={72} />
-      </View>
+      {!isLargeText && (
+        <View className="mb-2 flex-row items-center gap-2">
+          <Typography variant="headline" color="primary-foreground" className="flex-1">
+            {t('home.prompt')}
+          </Typography>
+          <PinMark size={72} />
+        </View>
+      )}
       <Button
         variant="heroPrimary"
         icon="nearby"

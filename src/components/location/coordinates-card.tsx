@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { describeNearestTown } from '@/components/location/describe-nearest-town';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Typography } from '@/components/ui/typography';
 import { useFormat } from '@/hooks/use-format';
@@ -12,7 +14,6 @@ import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatCoordinates } from '@/lib/coordinates';
 import { isFixFresh, type PositionFix } from '@/lib/position-fix';
 import { joinSpokenParts } from '@/lib/spoken-text';
-import { describeNearestTown } from '@/components/location/describe-nearest-town';
 
 type Props = { fix: PositionFix; onOpen: () => void };
 
@@ -47,9 +48,12 @@ export function CoordinatesCard({ fix, onOpen }: Props): ReactElement {
         onPress={() => onOpen()}
         className={`gap-1 active:opacity-60 ${isLargeText ? '' : 'flex-1'}`}
       >
-        <Typography variant="caption" color="muted-foreground">
-          {t('whereAmI.title')}
-        </Typography>
+        <View className="flex-row items-center gap-0.5">
+          <Typography variant="caption" color="muted-foreground" className="shrink">
+            {t('whereAmI.title')}
+          </Typography>
+          <Icon name="chevron" size={14} color="muted-foreground" />
+        </View>
         <Typography variant="title">{coordinates}</Typography>
         {staleText && (
           <Typography variant="label" color="warning-foreground">

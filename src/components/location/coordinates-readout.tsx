@@ -8,6 +8,7 @@ import { HeroCard } from '@/components/ui/hero-card';
 import { Typography } from '@/components/ui/typography';
 import { useHandoffs } from '@/hooks/use-handoffs';
 import { useNearestTown } from '@/hooks/use-nearest-town';
+import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatCoordinates, formatDegrees } from '@/lib/coordinates';
 import type { PositionFix } from '@/lib/position-fix';
 
@@ -16,6 +17,8 @@ type Props = { fix: PositionFix };
 export function CoordinatesReadout({ fix }: Props): ReactElement {
   const { t } = useTranslation();
   const { copyText } = useHandoffs();
+  // A coordinate that wraps would be read out as two numbers.
+  const isLargeText = useIsLargeText();
   const nearestTown = useNearestTown(fix);
 
   return (
@@ -25,7 +28,7 @@ export function CoordinatesReadout({ fix }: Props): ReactElement {
           <Typography variant="caption" color="hero-muted-foreground">
             {t(`whereAmI.${axis}`)}
           </Typography>
-          <Typography variant="display" color="primary-foreground">
+          <Typography variant={isLargeText ? 'headline' : 'display'} color="primary-foreground">
             {formatDegrees(fix[axis])}
           </Typography>
         </View>

@@ -30,7 +30,7 @@ export function ItalianPhrases({ fix }: Props): ReactElement {
       <RowCard>
         {phrases.map(({ id, suffix }) => (
           <View key={id} className="gap-0.5 py-3">
-            <Typography variant="header" accessibilityLanguage="it">
+            <Typography variant="rowTitle" accessibilityLanguage="it">
               {TRANSLATIONS.it.whereAmI.phrases[id] + suffix}
             </Typography>
             <Typography variant="secondary" color="muted-foreground">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Typography } from '@/components/ui/typography';
+import { EMERGENCY_NUMBER } from '@/constants/emergency-numbers';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useHandoffs } from '@/hooks/use-handoffs';
 import { formatCoordinates } from '@/lib/coordinates';
@@ -13,7 +14,7 @@ import { spellDigits } from '@/lib/spoken-text';
 import type { HandoffFailure } from '@/stores/overlay-store';
 
 const APPEARANCES = {
-  dialer: { icon: 'call', variant: 'display' },
+  dialer: { icon: 'call', variant: 'headline' },
   navigation: { icon: 'go', variant: 'title' },
   share: { icon: 'share', variant: 'secondary' },
 } as const;
@@ -52,7 +53,7 @@ export function HandoffFailureSheet(): ReactElement | null {
       <View className="rounded-control bg-background px-4 py-5">
         <Typography
           selectable
-          variant={APPEARANCES[target].variant}
+          variant={text === EMERGENCY_NUMBER ? 'numeral' : APPEARANCES[target].variant}
           aria-label={target === 'dialer' ? spellDigits(text) : undefined}
           className={target === 'share' ? '' : 'text-center'}
         >

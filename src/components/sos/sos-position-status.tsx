@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LocatingNotice } from '@/components/location/locating-notice';
 import { FixAgeNotice, LowAccuracyNotice } from '@/components/location/position-notices';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -14,13 +13,13 @@ import { isAccessBlocked } from '@/stores/location-access-store';
 
 type Props = { request: PositionRequest };
 
-export function SosPositionStatus({ request }: Props): ReactElement {
+export function SosPositionStatus({ request }: Props): ReactElement | null {
   const { t } = useTranslation();
   const openLocationSettings = useLocationSettings();
   const nowMs = useNow();
   const fix = useAppStore('position', (state) => state.fix);
   const access = useAppStore('locationAccess', (state) => state.access);
-  if (request.status === 'locating') return <LocatingNotice hint={t('sos.locatingHint')} />;
+  if (request.status === 'locating') return null;
 
   const needsRefresh = !fix || !isFixFresh(fix, nowMs) || hasLowAccuracy(fix);
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LocatingNotice } from '@/components/location/locating-notice';
 import { MessageBubble } from '@/components/sos/message-bubble';
 import { RecipientList } from '@/components/sos/recipient-list';
 import { SosPositionStatus } from '@/components/sos/sos-position-status';
@@ -23,12 +24,15 @@ export function SosPreview({ contacts, flow, request }: Props): ReactElement {
     <ScreenLayout
       header={<TitleBar title={t('sos.title')} />}
       footer={
-        <Button
-          icon="send"
-          label={count === 0 ? t('sos.sendToNobody') : t('sos.send', { count })}
-          isDisabled={count === 0 || flow.isOpeningComposer}
-          onPress={flow.sendToRecipients}
-        />
+        <>
+          {request.status === 'locating' && <LocatingNotice hint={t('sos.locatingHint')} />}
+          <Button
+            icon="send"
+            label={count === 0 ? t('sos.sendToNobody') : t('sos.send', { count })}
+            isDisabled={count === 0 || flow.isOpeningComposer}
+            onPress={flow.sendToRecipients}
+          />
+        </>
       }
     >
       <GroupHeading title={t('sos.message')} />

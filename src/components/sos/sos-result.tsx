@@ -35,6 +35,7 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
   const { result } = attempt;
   const isError = result === 'unavailable' || result === 'failed';
   const mayBeSent = result === 'sent' || result === 'unknown';
+  const isFollowUpOffered = mayBeSent && flow.hasBetterFix;
   const names = contacts
     .filter(({ phone }) => attempt.recipients.includes(phone))
     .map(({ name }) => name)
@@ -50,13 +51,14 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
   ) : (
     <ButtonRow>
       <Button
-        variant="secondary"
+        variant={mayBeSent ? 'secondary' : 'primary'}
         className="grow"
         label={t('sos.sendAgain')}
         onPress={flow.returnToPreview}
       />
       <Button
-        className="min-w-32 grow"
+        variant={mayBeSent && !isFollowUpOffered ? 'primary' : 'secondary'}
+        className="min-w-24 grow"
         label={t('common.done')}
         onPress={() => navigation.goBack()}
       />
@@ -65,14 +67,14 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
 
   return (
     <ScreenLayout header={<TitleBar title={t('sos.title')} />} footer={footer}>
-      {flow.hasBetterFix && mayBeSent && (
+      {isFollowUpOffered && (
         <StatusCard
           icon="position"
           tone="info"
           title={t('sos.followUp.title')}
           body={t('sos.followUp.body')}
         >
-          <MessageBubble text={flow.body} />
+          <MessageBubble isOnCard text={flow.body} />
           <Button icon="send" label={t('sos.followUp.action')} onPress={flow.sendToRecipients} />
         </StatusCard>
       )}
@@ -111,8 +113,12 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
         )}
       />
       {!isError && contacts.length > 1 && <Footnote text={t('sos.groupNote')} />}
-      <GroupHeading title={t('sos.nextMessage')} />
-      <MessageBubble text={flow.body} />
+      {!isFollowUpOffered && (
+        <>
+          <GroupHeading title={t('sos.nextMessage')} />
+          <MessageBubble text={flow.body} />
+        </>
+      )}
       {!isError && <Button variant="secondary" {...shareButtonProps} />}
     </ScreenLayout>
   );

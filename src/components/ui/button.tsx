@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import type { ColorToken } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsCompact } from '@/hooks/use-system-state';
 import { spellEmergencyNumbers } from '@/lib/spoken-text';
 
 const VARIANTS = {
@@ -38,9 +38,9 @@ export function Button({
   isDisabled = false,
   className = '',
 }: Props): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const { className: variantClassName, color } = VARIANTS[isDisabled ? 'disabled' : variant];
-  const paddingClassName = isLargeText ? 'px-2' : 'px-5';
+  const paddingClassName = isCompact ? 'px-3' : 'px-4';
 
   return (
     <Pressable
@@ -50,7 +50,7 @@ export function Button({
       onPress={() => onPress()}
       className={`min-h-14 max-w-full flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-75 ${paddingClassName} ${variantClassName} ${className}`}
     >
-      {icon && !isLargeText && <Icon name={icon} color={color} />}
+      {icon && !isCompact && <Icon name={icon} color={color} />}
       <Typography variant="button" color={color} className="shrink text-center">
         {label}
       </Typography>

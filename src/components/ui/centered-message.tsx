@@ -6,15 +6,17 @@ import { Typography } from '@/components/ui/typography';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
+import { useIsCompact } from '@/hooks/use-system-state';
 
 type Props = { icon: IconName; tone: Tone; title: string; body: string };
 
 /** An empty state or an outcome. */
 export function CenteredMessage({ icon, tone, title, body }: Props): ReactElement {
   useAnnouncement(`${title}. ${body}`);
+  const isCompact = useIsCompact();
   return (
-    <View className="items-center gap-4 py-5">
-      <IconTile icon={icon} tone={tone} size="large" />
+    <View className={`items-center gap-4 ${isCompact ? 'py-1' : 'py-5'}`}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 'medium' : 'large'} />
       <View className="gap-2 self-stretch">
         <Typography role="heading" variant="headline" className="text-center">
           {title}

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '@/hooks/use-system-state';
 import { usePalette } from '@/providers/palette-provider';
 
 const RING_CLASS_NAME = 'absolute rounded-full bg-hero-action-foreground opacity-20';
@@ -11,6 +12,7 @@ type Props = { children: ReactNode };
 /** The lime card. It is the same in both themes, so its content uses the `hero-*` tokens. */
 export function HeroCard({ children }: Props): ReactElement {
   const palette = usePalette();
+  const paddingClassName = useIsCompact() ? 'p-3.5' : 'p-5';
   return (
     <View className="rounded-hero bg-primary">
       <View className="absolute inset-0 overflow-hidden rounded-hero">
@@ -24,7 +26,7 @@ export function HeroCard({ children }: Props): ReactElement {
         <View className={`${RING_CLASS_NAME} -right-[34px] -top-[42px] size-[200px]`} />
         <View className={`${RING_CLASS_NAME} right-[11px] top-[3px] size-[110px]`} />
       </View>
-      <View className="gap-3 p-5">{children}</View>
+      <View className={`gap-3 ${paddingClassName}`}>{children}</View>
     </View>
   );
 }

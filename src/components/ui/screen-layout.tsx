@@ -1,11 +1,25 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useIsLargeText } from '@/hooks/use-system-state';
+import { usePalette } from '@/providers/palette-provider';
 
 /** Leaves the focused field's error and number preview visible above the keyboard. */
 const KEYBOARD_CLEARANCE_PX = 110;
+
+const styles = StyleSheet.create({
+  // Content fades out where it scrolls under the pinned buttons.
+  bottomFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 16,
+    pointerEvents: 'none',
+  },
+});
 
 type Props = {
   header?: ReactNode;
@@ -27,10 +41,11 @@ export function ScreenLayout({
   isFooterAlwaysPinned = false,
   children,
 }: Props): ReactElement {
+  const { background } = usePalette();
   const isLargeText = useIsLargeText();
   const isFooterPinned = isFooterAlwaysPinned || (!isLargeText && !isForm);
   const headerView = header ? <View className="px-5 pb-3 pt-2">{header}</View> : null;
-  const footerView = footer ? <View className="gap-2.5 px-5 pt-2.5">{footer}</View> : null;
+  const footerView = footer ? <View className="gap-2.5 px-5 pt-1">{footer}</View> : null;
   const scrollProps = {
     contentContainerStyle: { flexGrow: 1 },
     keyboardShouldPersistTaps: 'handled',
@@ -40,8 +55,8 @@ export function ScreenLayout({
     children: (
       <>
         {isLargeText && headerView}
-        <View className="grow gap-3 px-5 pb-2">{children}</View>
-        {!isFooterPinned && footerView}
+        <View className="grow gap-3 px-5 pb-4">{children}</View>
+        {!isFooterPinned && footerView && <View className="pb-4">{footerView}</View>}
       </>
     ),
   } as const;
@@ -49,11 +64,14 @@ export function ScreenLayout({
   return (
     <View className="flex-1 bg-background">
       {!isLargeText && headerView}
-      {isForm ? (
-        <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE_PX} {...scrollProps} />
-      ) : (
-        <ScrollView {...scrollProps} />
-      )}
+      <View className="flex-1">
+        {isForm ? (
+          <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE_PX} {...scrollProps} />
+        ) : (
+          <ScrollView {...scrollProps} />
+        )}
+        <LinearGradient colors={[`${background}00`, background]} style={styles.bottomFade} />
+      </View>
       {isFooterPinned && footerView}
     </View>
   );

@@ -33,14 +33,17 @@ type Props = {
 
 /** Open for as long as it is mounted. It covers the app's call bar, so it has one of its own. */
 export function Sheet(props: Props): ReactElement {
+  const sheetId = useId();
+  // The portal host renders an array, so without a key one sheet would inherit another's state.
   return (
     <Portal>
-      <SheetOverlay {...props} />
+      <SheetOverlay key={sheetId} sheetId={sheetId} {...props} />
     </Portal>
   );
 }
 
 function SheetOverlay({
+  sheetId,
   icon,
   tone,
   title,
@@ -49,10 +52,9 @@ function SheetOverlay({
   isBlocking = false,
   callLabel,
   children,
-}: Props): ReactElement {
+}: Props & { sheetId: string }): ReactElement {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const sheetId = useId();
   const registerSheet = useAppStore('overlay', (state) => state.registerSheet);
   const isTopmost = useAppStore('overlay', (state) => state.sheetIds.at(-1) === sheetId);
   const titleRef = useTitleFocus(isTopmost);

@@ -7,7 +7,7 @@ import { ROW_CLASS_NAME, RowText } from '@/components/ui/list-row';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { TRANSITION_MS } from '@/constants/motion';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsCompact, useIsLargeText } from '@/hooks/use-system-state';
 import { joinSpokenParts } from '@/lib/spoken-text';
 
 const THUMB_TRAVEL_PX = 20;
@@ -33,6 +33,7 @@ export function SwitchRow({
   onChange,
 }: Props): ReactElement {
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL_PX : 0, { duration: TRANSITION_MS }) },
@@ -48,7 +49,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       className={`active:opacity-60 ${isLargeText ? 'gap-2 py-3' : ROW_CLASS_NAME}`}
     >
-      <IconTile icon={icon} tone={tone} />
+      {!isCompact && <IconTile icon={icon} tone={tone} />}
       <View className={isLargeText ? 'flex-row' : 'flex-1 flex-row'}>
         <RowText title={title} subtitle={subtitle} />
       </View>

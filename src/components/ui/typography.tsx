@@ -7,6 +7,7 @@ import { spellEmergencyNumbers } from '@/lib/spoken-text';
 import { usePalette } from '@/providers/palette-provider';
 
 const VARIANT_CLASSES = {
+  numeral: 'font-inter-bold text-numeral',
   display: 'font-inter-bold text-display tracking-[-1px]',
   headline: 'font-inter-bold text-headline tracking-[-0.7px]',
   title: 'font-inter-bold text-title tracking-[-0.3px]',
@@ -24,9 +25,11 @@ type Variant = keyof typeof VARIANT_CLASSES;
 
 /** Large text keeps scaling, but the biggest styles start smaller so that whole words still fit. */
 const LARGE_TEXT_VARIANTS: Partial<Record<Variant, Variant>> = {
+  numeral: 'display',
   display: 'headline',
   headline: 'title',
   title: 'header',
+  header: 'button',
 };
 
 /** A label only where a screen reader would misread the text: 112 as a quantity. */
@@ -51,7 +54,7 @@ export function Typography({
   return (
     <Text
       aria-label={spokenLabel ?? getSpokenLabel(textProps.children)}
-      className={`${VARIANT_CLASSES[appliedVariant]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[appliedVariant]} ${className}`}
       style={{ color: palette[color] }}
       {...textProps}
     />

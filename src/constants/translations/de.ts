@@ -125,6 +125,8 @@ export const de: Translations = {
       nearestGeneral: 'Nächste allgemeine Notaufnahme',
       nearestByLand: 'Am nächsten über Land',
     },
+    primaryBelow:
+      'Die nächsten sind nicht für alle oder liegen jenseits des Meeres. Die hervorgehobene steht weiter unten.',
     beyondList: 'Weiter als die nächsten fünf',
     distanceNote:
       'Alle Entfernungen sind Luftlinie. Seen und Berge können die Fahrt stark verlängern. Die Hinweise sind kein ärztlicher Rat.',
@@ -207,6 +209,7 @@ export const de: Translations = {
     link: 'Ort oder Klinik suchen',
     linkHint: 'Geht ohne deinen Standort',
     field: 'Ort oder Klinik',
+    example: 'Bozen, Niguarda …',
     clear: 'Suche löschen',
     resultCount_one: '{{count}} Treffer',
     resultCount_other: '{{count}} Treffer',

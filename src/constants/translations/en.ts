@@ -122,6 +122,8 @@ export const en = {
       nearestGeneral: 'Nearest general ER',
       nearestByLand: 'Nearest by land',
     },
+    primaryBelow:
+      'The closest ones are not for everyone, or lie across the sea. The highlighted one is further down.',
     beyondList: 'Beyond the nearest five',
     distanceNote:
       'Distances are straight lines. Lakes and mountains can make the road much longer. Labels are not medical advice.',
@@ -204,6 +206,7 @@ export const en = {
     link: 'Search by town or hospital',
     linkHint: 'Works without your position',
     field: 'Town or hospital',
+    example: 'Florence, Niguarda…',
     clear: 'Clear search',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',

@@ -42,7 +42,7 @@ export const it: Translations = {
   },
   home: {
     prompt: 'Serve un pronto soccorso?',
-    findNearest: 'Trova il più vicino',
+    findNearest: 'Trova pronto soccorso',
     nearestNow: 'Il più vicino ora',
     closerFacility: 'Più vicino, a {{distance}}: {{name}} ({{limits}}).',
   },
@@ -125,6 +125,8 @@ export const it: Translations = {
       nearestGeneral: 'PS generale più vicino',
       nearestByLand: 'Il più vicino via terra',
     },
+    primaryBelow:
+      'I più vicini non sono per tutti o sono oltre il mare. Quello in evidenza è più in basso.',
     beyondList: 'Oltre i cinque più vicini',
     distanceNote:
       'Le distanze sono in linea d’aria. Laghi e montagne possono allungare molto la strada. Le etichette non sono consigli medici.',
@@ -207,6 +209,7 @@ export const it: Translations = {
     link: 'Cerca comune o ospedale',
     linkHint: 'Funziona senza la tua posizione',
     field: 'Comune o ospedale',
+    example: 'Firenze, Niguarda…',
     clear: 'Cancella la ricerca',
     resultCount_one: '{{count}} risultato',
     resultCount_other: '{{count}} risultati',
