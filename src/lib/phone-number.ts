@@ -32,9 +32,18 @@ const DEFAULT_REGION = 'IT';
 const MAX_INPUT_LENGTH = 100;
 /** Emergency and service numbers, such as 112 and 116117, have at most this many digits. */
 const MAX_SHORT_CODE_LENGTH = 6;
+/** The E.164 limit. The parser accepts longer German numbers, which could not be stored. */
+const MAX_DIGIT_COUNT = 15;
 const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
-/** The parser would drop a letter and accept the remaining digits as another number. */
-const PHONE_TEXT_PATTERN = /^[\s(]*\+?[\p{Nd}\p{Pd}\s()./−]*$/u;
+/**
+ * The parser reads Latin, Arabic and Persian digits. It would drop a letter or any other digit, and
+ * accept the remaining digits as another number.
+ */
+const PHONE_TEXT_PATTERN = /^[\s(]*\+?[\d\u0660-\u0669\u06f0-\u06f9\p{Pd}\s()./−]*$/u;
+
+function countDigits(number: string): number {
+  return number.replace('+', '').length;
+}
 
 function getLineType(phoneNumber: PhoneNumber): LineType {
   const type = phoneNumber.getType();
@@ -44,7 +53,7 @@ function getLineType(phoneNumber: PhoneNumber): LineType {
 
 function parseReading(digits: string, region: CountryCode): PhoneReading | null {
   const phoneNumber = parsePhoneNumberFromString(digits, region);
-  if (!phoneNumber?.isValid()) return null;
+  if (!phoneNumber?.isValid() || countDigits(phoneNumber.number) > MAX_DIGIT_COUNT) return null;
   return {
     e164: phoneNumber.number,
     countryCode: phoneNumber.country ?? null,
@@ -64,7 +73,8 @@ export function parsePhoneInput(input: string, deviceRegion: string | null): Pho
   if (!PHONE_TEXT_PATTERN.test(text)) return { status: 'invalid', error: 'phoneCharacters' };
 
   const digits = parseIncompletePhoneNumber(text);
-  if (digits.length <= MAX_SHORT_CODE_LENGTH) return { status: 'invalid', error: 'phoneShort' };
+  if (countDigits(digits) <= MAX_SHORT_CODE_LENGTH)
+    return { status: 'invalid', error: 'phoneShort' };
 
   const italianReading = parseReading(digits, DEFAULT_REGION);
   const regionalReading =
