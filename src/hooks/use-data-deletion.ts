@@ -28,7 +28,10 @@ export function useDataDeletion(): DataDeletion {
   return {
     status,
     requestDeletion: () => setStatus('confirming'),
-    cancelDeletion: () => setStatus('idle'),
+    // A running deletion keeps its sheet open, because only that sheet reports a failure.
+    cancelDeletion: () => {
+      if (status !== 'deleting') setStatus('idle');
+    },
     confirmDeletion,
   };
 }

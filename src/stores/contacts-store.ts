@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { ContactDetails, SosContact } from '@/lib/sos-contact';
 import type { Persistence } from '@/stores/persistence';
-import { STORED_VALUES } from '@/stores/stored-values';
+import { STORED_VALUES, type StoredValue } from '@/stores/stored-values';
 
 export type ContactList =
   { status: 'loading' } | { status: 'unreadable' } | { status: 'loaded'; contacts: SosContact[] };
@@ -22,6 +22,7 @@ export function createContactsStore(
   createUuid: () => string,
 ): StoreApi<ContactsState> {
   let lastOperation: Promise<unknown> = Promise.resolve();
+  let isMarkerStored = false;
 
   /** Runs operations one at a time, so that none writes a list that another has outdated. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
@@ -30,20 +31,32 @@ export function createContactsStore(
     return result;
   }
 
-  function writeInstallationMarker(): Promise<void> {
-    return persistence.writeValue(STORED_VALUES.installationMarker, true);
+  /** `unknown` when the read fails or the content is invalid. */
+  function readPresence(
+    storedValue: StoredValue<unknown>,
+  ): Promise<'present' | 'absent' | 'unknown'> {
+    return persistence.readValue(storedValue).then(
+      (value) => (value === null ? 'absent' : 'present'),
+      () => 'unknown',
+    );
+  }
+
+  async function ensureInstallationMarker(): Promise<void> {
+    if (isMarkerStored) return;
+    await persistence.writeValue(STORED_VALUES.installationMarker, true);
+    isMarkerStored = true;
   }
 
   /** The iOS keychain survives an uninstall; the marker, in settings storage, does not. */
   async function removeEarlierInstallationContacts(): Promise<void> {
-    const isMarkerAbsent = await persistence.readValue(STORED_VALUES.installationMarker).then(
-      (marker) => marker === null,
-      () => false,
-    );
-    if (!isMarkerAbsent) return;
-    await persistence.removeValue(STORED_VALUES.contacts);
-    // `changeContacts` writes the marker again before any contact depends on it.
-    await writeInstallationMarker().catch(() => undefined);
+    const markerPresence = await readPresence(STORED_VALUES.installationMarker);
+    isMarkerStored = markerPresence === 'present';
+    if (markerPresence !== 'absent') return;
+    if ((await readPresence(STORED_VALUES.contacts)) !== 'absent') {
+      await persistence.removeValue(STORED_VALUES.contacts);
+    }
+    // `changeContacts` retries the marker before any contact depends on it.
+    await ensureInstallationMarker().catch(() => undefined);
   }
 
   return createStore<ContactsState>((set, get) => {
@@ -56,7 +69,7 @@ export function createContactsStore(
         // A list that fails its own schema would be unreadable at the next launch.
         const contacts = STORED_VALUES.contacts.schema.parse(change(list.contacts));
         // Without the marker, the next launch would remove these contacts as leftovers.
-        await writeInstallationMarker();
+        await ensureInstallationMarker();
         await persistence.writeValue(STORED_VALUES.contacts, contacts);
         set({ list: { status: 'loaded', contacts } });
       });

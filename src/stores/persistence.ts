@@ -16,7 +16,28 @@ export type Persistence = {
   removeValue: (storedValue: StoredValue<unknown>) => Promise<void>;
 };
 
+/** The text to store under a key; `null` removes the key. */
+type Change = { text: string | null };
+
 export function createPersistence(services: Services): Persistence {
+  const latestChanges = new Map<string, Change>();
+
+  async function applyChange(storedValue: StoredValue<unknown>, change: Change): Promise<void> {
+    const { key, storage } = storedValue;
+    latestChanges.set(key, change);
+    if (change.text === null) await services[storage].removeItem(key);
+    else await services[storage].setItem(key, change.text);
+    // Storage can report success without a change; the iOS keychain does for a failed deletion.
+    const storedText = await services[storage].getItem(key);
+
+    // A timeout does not cancel `change`, so it may have overwritten a later one.
+    const latestChange = latestChanges.get(key) ?? change;
+    if (latestChange !== change) return applyChange(storedValue, latestChange);
+    if (storedText !== change.text) {
+      throw new Error(`Key "${key}" in ${storage} does not hold the requested value`);
+    }
+  }
+
   return {
     readValue: ({ key, storage, schema }) =>
       runWithTimeout(async () => {
@@ -24,20 +45,12 @@ export function createPersistence(services: Services): Persistence {
         return text === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
       }, STORAGE_TIMEOUT_MS),
 
-    writeValue: ({ key, storage }, value) =>
-      runWithTimeout(
-        () =>
-          services[storage].setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })),
-        STORAGE_TIMEOUT_MS,
-      ),
+    writeValue: (storedValue, value) => {
+      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+      return runWithTimeout(() => applyChange(storedValue, { text }), STORAGE_TIMEOUT_MS);
+    },
 
-    removeValue: ({ key, storage }) =>
-      runWithTimeout(async () => {
-        await services[storage].removeItem(key);
-        // The iOS keychain reports success even when the deletion fails.
-        if ((await services[storage].getItem(key)) !== null) {
-          throw new Error(`Key "${key}" is still present in ${storage} after removeItem`);
-        }
-      }, STORAGE_TIMEOUT_MS),
+    removeValue: (storedValue) =>
+      runWithTimeout(() => applyChange(storedValue, { text: null }), STORAGE_TIMEOUT_MS),
   };
 }
