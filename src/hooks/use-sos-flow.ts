@@ -38,7 +38,7 @@ export function useSosFlow(contacts: SosContact[]): SosFlow {
 
   async function sendToRecipients(): Promise<void> {
     const sentAtMs = Date.now();
-    playConfirmation();
+    if (!isOpeningComposer) playConfirmation();
     const phoneNumbers = recipients.map(({ phone }) => phone);
     const isAccepted = await sendMessage(phoneNumbers, message.body);
     if (isAccepted) setGroupSend({ fix: message.fix, sentAtMs });
