@@ -18,7 +18,9 @@ import { ScreenLayout } from '@/components/ui/screen-layout';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useLocationShare } from '@/hooks/use-location-share';
 import { useNow } from '@/hooks/use-now';
+import { usePreload } from '@/hooks/use-preload';
 import { isFixFresh } from '@/lib/position-fix';
+import { preloadLookup } from '@/lib/preload';
 import type { ScreenProps } from '@/navigation/routes';
 import { isAccessBlocked } from '@/stores/location-access-store';
 
@@ -34,6 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   );
   const freshFix = fix && isFixFresh(fix, nowMs) ? fix : null;
   const openWhereAmI = (): void => navigation.navigate('WhereAmI');
+  usePreload(preloadLookup);
 
   function askForHelp(): void {
     if (hasNoContacts) navigation.navigate('Contacts', { isSosPending: true });

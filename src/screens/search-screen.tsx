@@ -8,9 +8,11 @@ import { CenteredMessage } from '@/components/ui/centered-message';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { TitleBar } from '@/components/ui/title-bar';
+import { usePreload } from '@/hooks/use-preload';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
 import { useIsLargeText } from '@/hooks/use-system-state';
 import { searchDirectory } from '@/lib/directory-search';
+import { preloadDirectory } from '@/lib/preload';
 
 const ESTIMATED_ROW_HEIGHT_PX = 72;
 
@@ -23,6 +25,7 @@ export function SearchScreen(): ReactElement {
   const items = isQueryEmpty ? [] : searchDirectory(query);
   const count = items.filter(({ type }) => type !== 'heading').length;
   const emptyState = isQueryEmpty ? 'empty' : 'noMatch';
+  usePreload(preloadDirectory);
   useAnnouncement(count > 0 ? t('search.resultCount', { count }) : null);
 
   function changeQuery(text: string): void {

@@ -1,0 +1,17 @@
+import { FACILITIES } from './catalog';
+import { checkCoverage } from './coverage';
+import { searchDirectory } from './directory-search';
+import { findNearestFacilities } from './facility-search';
+
+// Bundled data loads and is indexed on first use. A discarded call moves that cost off a tap.
+
+export function preloadLookup(): void {
+  const [facility] = FACILITIES;
+  if (!facility) return;
+  checkCoverage({ ...facility, accuracyM: null });
+  findNearestFacilities(facility);
+}
+
+export function preloadDirectory(): void {
+  searchDirectory('z');
+}
