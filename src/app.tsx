@@ -1,8 +1,8 @@
 import '@/global.css';
 
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Inter_400Regular from '@assets/fonts/Inter_400Regular.ttf';
+import Inter_600SemiBold from '@assets/fonts/Inter_600SemiBold.ttf';
+import Inter_700Bold from '@assets/fonts/Inter_700Bold.ttf';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useState, type ReactElement } from 'react';

@@ -3,7 +3,6 @@ import { createLazyGetter } from './lazy-value';
 import { isNearPolyline } from './polyline';
 import { createBoundaries, findTerritory, type Territory } from './territory';
 
-export type { Territory };
 export type Coverage = 'inside' | 'outside' | 'unknown';
 
 export type CoverageCheck = {

@@ -20,7 +20,7 @@ const COMPASS_DIRECTIONS = [
   'northWest',
 ] as const;
 
-export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 export type NearestTown = {
   town: Town;
