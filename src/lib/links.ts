@@ -9,9 +9,12 @@ export function buildDialerUrl(phoneNumber: string): string {
   return `tel:${phoneNumber.replaceAll(' ', '')}`;
 }
 
-/** Parentheses delimit a `geo:` label, and `encodeURIComponent` keeps them and apostrophes. */
+/** Parentheses delimit a `geo:` label, and `encodeURIComponent` throws on a lone surrogate. */
+const LABEL_SEPARATOR_PATTERN = /[()\s\ud800-\udfff]+/g;
+
 function encodeLabel(label: string): string {
-  return encodeURIComponent(label.replace(/[()\s]+/g, ' ').trim()).replaceAll("'", '%27');
+  const safeLabel = label.replace(LABEL_SEPARATOR_PATTERN, ' ').trim();
+  return encodeURIComponent(safeLabel).replaceAll("'", '%27');
 }
 
 /** The coordinates decide the destination; the name is only its label. */
