@@ -4,7 +4,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import type { Facility } from '@/lib/catalog';
 import { buildDialerUrl, buildNavigationUrl } from '@/lib/links';
 import { tryWithTimeout } from '@/lib/timeout';
-import { useServices } from '@/providers/services-provider';
+import { useServices, useStores } from '@/providers/services-provider';
 import type { HandoffFailure } from '@/stores/overlay-store';
 
 const HANDOFF_TIMEOUT_MS = 4_000;
@@ -20,11 +20,16 @@ type Handoffs = {
 /** Hands over to other apps. None of these rejects: each failure shows a way to continue. */
 export function useHandoffs(): Handoffs {
   const { linking, share, clipboard } = useServices();
+  const { overlay } = useStores();
   const setHandoffFailure = useAppStore('overlay', (state) => state.setHandoffFailure);
   const showToast = useAppStore('overlay', (state) => state.showToast);
 
   async function openUrl(url: string, failure: HandoffFailure): Promise<void> {
-    const isOpened = await tryWithTimeout(() => linking.openUrl(url), HANDOFF_TIMEOUT_MS);
+    const isOpened = await tryWithTimeout(async () => {
+      await linking.openUrl(url);
+      // The other app can still open after the timeout, as it does behind the iOS call prompt.
+      if (overlay.getState().handoffFailure === failure) setHandoffFailure(null);
+    }, HANDOFF_TIMEOUT_MS);
     if (!isOpened) setHandoffFailure(failure);
   }
 
