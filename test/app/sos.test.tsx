@@ -159,6 +159,14 @@ describe('SOS result', () => {
     );
   });
 
+  it('opens one composer on a double tap on a separate text', async () => {
+    const app = await launchSosPreview();
+    await press(SEND);
+    await app.changeDevice({ faults: { openComposer: 'hang' }, handoffs: [] });
+    await press('Text Anna', 'Text Anna');
+    expect(app.getDevice().handoffs).toHaveLength(1);
+  });
+
   it('opens the dialer for a contact', async () => {
     const app = await launchSosPreview();
     await press(SEND, 'Call Marco');
