@@ -32,12 +32,12 @@ describe('coverage banner', () => {
 describe('coordinates card', () => {
   it('shows the coordinates with their time and accuracy', async () => {
     await launchApp({ stored: { lastFix: createFix(0) } });
-    expect(getButton(/45\.46420, 9\.19000, 14:32 · ±12\sm/)).toBeOnTheScreen();
+    expect(getButton('45.46420, 9.19000')).toHaveTextContent(/14:32 · ±12 m/);
   });
 
   it('labels yesterday’s fix as last known, with its date', async () => {
     await launchApp({ stored: { lastFix: createFix(24 * 60 * MINUTE_MS) } });
-    expect(getButton(/Last known position, 1 day ago.*9 Jan 2027, 14:32/)).toBeOnTheScreen();
+    expect(getButton('Last known position, 1 day ago.')).toHaveTextContent(/9 Jan 2027, 14:32/);
   });
 
   it('copies the coordinates', async () => {

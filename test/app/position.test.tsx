@@ -72,7 +72,7 @@ describe('a request that does not answer', () => {
     await launchAndSearch({ ...HANGING_SENSOR, stored: { lastFix: createFix(14 * MINUTE_MS) } });
     expect(getResultLabels()).toEqual([]);
 
-    await press('Use last known position, 14 minutes ago');
+    await press('Use last known position');
     expect(getResultLabels()).toHaveLength(5);
     expect(screen.getByText('Last known position, 14 minutes ago.')).toBeOnTheScreen();
   });

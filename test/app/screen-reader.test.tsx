@@ -77,6 +77,6 @@ describe('focus', () => {
 describe('labels', () => {
   it('spell out 112 on the call button', async () => {
     await launchApp();
-    expect(getButton('CALL 112')).toHaveAccessibleName('CALL 1 1 2');
+    expect(getButton('CALL 1 1 2')).toHaveTextContent(/CALL 112/);
   });
 });

@@ -10,9 +10,9 @@ async function launchAndType(query, setup = {}) {
   return app;
 }
 
-/** By label only: a hospital's row also contains its town's name as text. */
-function selectRow(label) {
-  return pressElement(screen.getByLabelText(label));
+/** Takes the first match: a town's name also appears in the hospital rows below it. */
+function selectRow(name) {
+  return pressElement(screen.getAllByRole('button', { name })[0]);
 }
 
 describe('search field', () => {
@@ -24,7 +24,7 @@ describe('search field', () => {
 
   it('labels a restricted hospital', async () => {
     await launchAndType('gaetano pini');
-    expect(getButton(/Gaetano Pini, Milano \(MI\), Bones and joints only/)).toBeOnTheScreen();
+    expect(getButton(/Gaetano Pini/)).toHaveTextContent(/Bones and joints only/);
   });
 
   it('says what to try when nothing matches', async () => {

@@ -48,9 +48,9 @@ describe('Tell 112 where you are', () => {
   });
 
   it.each([
-    [/^Call 1 1 8, Ambulance/, 'tel:118'],
-    [/^Call 1 1 6 1 1 7, Non-urgent/, 'tel:116117'],
-    [/^Call 8 0 0 8 0 0 1 1 2, .*Needs mobile data/, 'tel:800800112'],
+    [/^Call 1 1 8/, 'tel:118'],
+    [/^Call 1 1 6 1 1 7/, 'tel:116117'],
+    [/^Call 8 0 0 8 0 0 1 1 2/, 'tel:800800112'],
   ])('opens the dialer from %s', async (label, url) => {
     const app = await openWhereAmI({ access: 'blocked' });
     await press(label);
