@@ -81,10 +81,6 @@ export function ControlPanel({ device, onRestart }: Props): ReactElement {
           label="Corrupt keychain"
           onPress={() => restartWith({ secureStorage: { [STORED_VALUES.contacts.key]: '{' } })}
         />
-        <Chip
-          label="Crash"
-          onPress={() => restartWith({ faults: { ...state.faults, getForeground: 'reject' } })}
-        />
         <Chip label="Clear faults" onPress={() => device.setState({ faults: {} })} />
       </View>
       <HandoffLog device={device} />
@@ -97,6 +93,7 @@ export function ControlPanel({ device, onRestart }: Props): ReactElement {
       {renderChoice('In the foreground', 'isForeground', YES_NO)}
       {renderChoice('SMS outcome', 'smsOutcome', createOptions([...SMS_RESULTS, 'unavailable']))}
       {renderChoice('Picker outcome', 'pickerOutcome', createOptions(PICKER_OUTCOMES))}
+      {renderChoice('Crash at launch', 'shouldCrash', YES_NO, restartWith)}
       {renderChoice('Text size', 'fontScale', { '100%': 1, '130%': 1.3, '200%': 2 })}
       {renderChoice('Routing service (restarts the app)', 'hasRoutingService', YES_NO, restartWith)}
       {renderChoice(

@@ -30,6 +30,8 @@ export function createStandInServices(device: SimulatedDevice): Services {
     };
   }
 
+  const isForeground = createSystemValue('isForeground', 'getForeground');
+
   const routeProvider: RouteProvider = {
     estimate: (from, to) => {
       device.setState(({ routeRequests }) => ({ routeRequests: [...routeRequests, { from, to }] }));
@@ -90,7 +92,13 @@ export function createStandInServices(device: SimulatedDevice): Services {
         ),
       moveFocus: () => runWithFault(device, 'screenReader', () => undefined),
     },
-    isForeground: createSystemValue('isForeground', 'getForeground'),
+    isForeground: {
+      ...isForeground,
+      subscribe: (listener) => {
+        if (device.getState().shouldCrash) throw new Error('shouldCrash is set');
+        return isForeground.subscribe(listener);
+      },
+    },
     fontScale: createSystemValue('fontScale', 'getFontScale'),
     getLocale: () =>
       runWithFault(device, 'getLocale', () => {

@@ -28,6 +28,8 @@ export type DeviceSetup = {
   hasRoutingService: boolean;
   isOnline: boolean;
   isForeground: boolean;
+  /** Makes the app throw as it mounts, to show the crash screen. */
+  shouldCrash: boolean;
   fontScale: number;
   languageCode: string;
   regionCode: string;
@@ -62,6 +64,7 @@ export const DEFAULT_SETUP: DeviceSetup = {
   hasRoutingService: true,
   isOnline: true,
   isForeground: true,
+  shouldCrash: false,
   fontScale: 1,
   languageCode: 'en',
   regionCode: 'IT',

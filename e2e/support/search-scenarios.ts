@@ -30,7 +30,7 @@ export const SEARCH_SCENARIOS: Scenario[] = [
     stored: { termsAcceptedVersion: '0' },
   }),
   {
-    ...define('crash', (text) => text.crash.title, { faults: { getForeground: 'reject' } }),
+    ...define('crash', (text) => text.crash.title, { shouldCrash: true }),
     isCrashExpected: true,
   },
   define(
@@ -40,7 +40,8 @@ export const SEARCH_SCENARIOS: Scenario[] = [
     (app) => app.tap(app.text.call.button),
   ),
 
-  define('home', (text) => text.home.prompt),
+  define('launch', (text) => text.call.button, { faults: { readSettingsStorage: 'hang' } }),
+  define('home', (text) => text.home.findNearest),
   define('home-after-search', (text) => text.trackingOffer.title, {}, searchAndReturn),
   define('home-stale', (text) => text.position.stale.title, STALE_AND_FAILING, searchAndReturn),
   define('home-blocked', (text) => text.locationProblem.refused.title, { access: 'blocked' }),

@@ -14,7 +14,7 @@ const pickResultSchema = z.union([
   z.object({ status: z.enum(['cancelled', 'denied']) }),
 ]);
 
-export type PickerState =
+type PickerState =
   | { status: 'idle' | 'denied' | 'failed' | 'noNumber' }
   | { status: 'choosingNumber'; name: string; numbers: PickedNumber[] };
 

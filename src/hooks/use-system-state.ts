@@ -8,11 +8,12 @@ import { useServices } from '@/providers/services-provider';
 const LARGE_TEXT_SCALE = 1.3;
 const MIN_REGULAR_WIDTH_PX = 350;
 
+const isForegroundSchema = z.boolean();
 const fontScaleSchema = z.number().positive();
 
 export function useIsForeground(): boolean {
   const { subscribe, getValue } = useServices().isForeground;
-  return useSyncExternalStore(subscribe, getValue);
+  return useSyncExternalStore(subscribe, () => readOrDefault(getValue, isForegroundSchema, true));
 }
 
 export function useFontScale(): number {

@@ -13,6 +13,7 @@ import { getDistanceKm } from './distance';
 import { findDedicatedMatches, findNearestFacilities, type FacilityMatch } from './facility-search';
 import { getLandmass } from './landmass';
 import { createSpatialIndex } from './nearest-neighbors';
+import { getOriginLandmass } from './origin-landmass';
 
 const MILAN = { lat: 45.4642, lon: 9.19 };
 const KM_PER_DEGREE = 111.195;
@@ -32,11 +33,15 @@ function getIds(matches: FacilityMatch[]) {
 }
 
 function sortByBruteForce(origin: Coordinates): FacilityMatch[] {
-  return FACILITIES.map((facility) => ({
+  const matches = FACILITIES.map((facility) => ({
     facility,
     distanceKm: getDistanceKm(origin, facility),
-    isAcrossWater: getLandmass(facility) !== getLandmass(origin),
   })).sort((a, b) => a.distanceKm - b.distanceKm || a.facility.id.localeCompare(b.facility.id));
+  const landmass = getOriginLandmass(origin, matches[0].facility);
+  return matches.map((match) => ({
+    ...match,
+    isAcrossWater: getLandmass(match.facility) !== landmass,
+  }));
 }
 
 function createFacility(id: string, kmNorthOfMilan: number, fields?: Partial<Facility>): Facility {
@@ -118,6 +123,22 @@ describe('primary match', () => {
   it('is across the water from an island with no facility', () => {
     const giglio = { lat: 42.365, lon: 10.901 };
     expect(findNearestFacilities(giglio).primaryMatch.isAcrossWater).toBe(true);
+  });
+
+  it.each([
+    { lat: 37.25, lon: 15.45, city: 'Augusta' },
+    { lat: 40.79, lon: 13.9, city: 'Lacco Ameno' },
+  ])("is the island's ER, across the water, from a boat off $city", ({ city, ...origin }) => {
+    const { primaryMatch } = findNearestFacilities(origin);
+    expect(primaryMatch).toMatchObject({ facility: { city }, isAcrossWater: true });
+  });
+
+  it.each([
+    { name: 'Cannitello, facing Sicily', lat: 38.234, lon: 15.653 },
+    { name: 'Punta Campanella, facing Capri', lat: 40.5705, lon: 14.3255 },
+    { name: 'Capo Miseno, facing Procida', lat: 40.779, lon: 14.089 },
+  ])('stays on the mainland at $name', (origin) => {
+    expect(findNearestFacilities(origin).primaryMatch.isAcrossWater).toBe(false);
   });
 
   it('agrees with a brute-force reference anywhere on Earth', () => {

@@ -9,13 +9,14 @@ import {
   type NeighborFinder,
   type SpatialIndex,
 } from './nearest-neighbors';
+import { getOriginLandmass } from './origin-landmass';
 
 export type FacilityMatch = {
   facility: Facility;
   distanceKm: number;
   /**
-   * The facility and the origin are on different landmasses. Open water and places abroad count
-   * as mainland, so from a boat `false` does not imply that a road exists.
+   * The facility and the origin are on different landmasses. Places abroad and the waters off the
+   * mainland count as mainland, so from a boat `false` does not imply that a road exists.
    */
   isAcrossWater: boolean;
 };
@@ -63,9 +64,9 @@ export function findNearestFacilities(
   origin: Coordinates,
   index: SpatialIndex<Facility> = getCatalogIndex(),
 ): NearestFacilities {
-  const landmass = getLandmass(origin);
   const findNeighbors = createNeighborFinder(origin, index);
   const neighbors = findNeighbors({ count: NEAREST_MATCH_COUNT });
+  const landmass = getOriginLandmass(origin, neighbors[0]?.item);
   return {
     nearestMatches: neighbors.map((neighbor) => createMatch(neighbor, landmass)),
     primaryMatch: createMatch(findPrimary(findNeighbors, landmass), landmass),
@@ -80,8 +81,8 @@ export function findDedicatedMatches(
   origin: Coordinates,
   listedMatches: readonly FacilityMatch[],
 ): FacilityMatch[] {
-  const landmass = getLandmass(origin);
   const findNeighbors = createNeighborFinder(origin, getCatalogIndex());
+  const landmass = getOriginLandmass(origin, findNeighbors({})[0]?.item);
   const dedicatedMatches: FacilityMatch[] = [];
 
   for (const kind of DEDICATED_KINDS) {

@@ -4,7 +4,7 @@ import { createPolyline, getBounds, isInsideRing, type Vertex } from './polyline
 
 export type IslandOutline = { name: string; ring: Vertex[] };
 
-const MAINLAND = 'mainland';
+export const MAINLAND = 'mainland';
 
 const getIslands = createLazyGetter(() => {
   const outlines: IslandOutline[] = require('../../assets/data/landmasses.json');

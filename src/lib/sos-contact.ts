@@ -24,7 +24,7 @@ export type ContactFormValues = {
   chosenNumber: string | null;
 };
 
-export type ContactFormError =
+type ContactFormError =
   PhoneInputError | 'nameEmpty' | 'nameTooLong' | 'phoneAmbiguous' | 'phoneDuplicate';
 
 type ContactFormContext = {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoordinatesReadout } from '@/components/location/coordinates-readout';
+import { EnableLocationButton } from '@/components/location/enable-location-button';
 import { ItalianPhrases } from '@/components/location/italian-phrases';
 import { LocatingNotice } from '@/components/location/locating-notice';
 import { NoPositionCard } from '@/components/location/location-problem-card';
@@ -31,6 +32,7 @@ export function WhereAmIScreen(): ReactElement {
         <>
           <PositionStatusRow fix={fix} isLocating={isLocating} onRefresh={refresh} />
           <FixAgeNotice fix={fix} requestStatus={status} />
+          <EnableLocationButton />
           <LowAccuracyNotice fix={fix} />
           <CoordinatesReadout fix={fix} />
           <Footnote text={t('whereAmI.readNote')} />

@@ -4,7 +4,7 @@ import type { ContactDetails, SosContact } from '@/lib/sos-contact';
 import type { Persistence } from '@/stores/persistence';
 import { STORED_VALUES, type StoredValue } from '@/stores/stored-values';
 
-export type ContactList =
+type ContactList =
   { status: 'loading' } | { status: 'unreadable' } | { status: 'loaded'; contacts: SosContact[] };
 
 /** Every change rejects when it cannot be stored, and leaves `list` as it was. */

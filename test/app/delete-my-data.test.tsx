@@ -50,7 +50,7 @@ describe('Delete my data', () => {
     await launchApp({ stored });
     await deleteMyData();
     expect(screen.queryAllByRole('switch', { checked: true })).toEqual([]);
-    expect(getButton('Appearance, System')).toBeOnTheScreen();
+    expect(getButton('Appearance')).toHaveTextContent(/System/);
     expect(getButton('SOS contacts, Add up to 5 people')).toBeOnTheScreen();
   });
 

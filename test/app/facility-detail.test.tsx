@@ -44,7 +44,7 @@ describe('facility detail', () => {
 
   it('says that no road leads to a facility across the sea', async () => {
     await openFirstResult({ position: SAMPLE_POSITIONS.Giglio });
-    expect(screen.getByText(/Across the sea\. You cannot get there by road/)).toBeOnTheScreen();
+    expect(screen.getByText(/Across the water\. You cannot get there by road/)).toBeOnTheScreen();
   });
 
   it('attributes the distance to the last known position once the fix is stale', async () => {

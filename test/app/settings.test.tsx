@@ -58,13 +58,13 @@ describe('Settings', () => {
     await pressRole('radio', 'Dark');
     await app.restart();
     await press('Settings');
-    expect(getButton('Appearance, Dark')).toBeOnTheScreen();
+    expect(getButton('Appearance')).toHaveTextContent(/Dark/);
   });
 
   it('shows the terms, catalog and app versions', async () => {
     await launchSettings();
-    expect(getButton(/^Terms.*, \d+\.\d+$/)).toBeOnTheScreen();
-    expect(getButton(/^Catalog.*, \d{4}\./)).toBeOnTheScreen();
+    expect(getButton(/^Terms/)).toHaveTextContent(/\d+\.\d+/);
+    expect(getButton(/^Catalog/)).toHaveTextContent(/\d{4}\./);
     expect(screen.getByText(`Version ${version}`, { exact: false })).toBeOnTheScreen();
   });
 

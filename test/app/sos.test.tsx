@@ -219,4 +219,13 @@ describe('SOS follow-up', () => {
     await app.changeDevice({ ...change, faults: {} });
     expect(getButton(FOLLOW_UP)).toBeEnabled();
   });
+
+  it('is still offered after a separate text is cancelled', async () => {
+    const app = await launchSosPreview({ faults: { getCurrentPosition: 'hang' } });
+    await press('Send to 2 contacts');
+    await app.changeDevice({ smsOutcome: 'cancelled' });
+    await press('Text Anna');
+    await app.changeDevice({ faults: {} });
+    expect(getButton('Send the new position')).toBeEnabled();
+  });
 });

@@ -14,7 +14,7 @@ describe('stored format 1', () => {
     await launchApp({ ...storedFormat, languageCode: 'it' });
     await press('Settings');
     expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(2);
-    expect(getButton('Appearance, Dark')).toBeOnTheScreen();
+    expect(getButton('Appearance')).toHaveTextContent(/Dark/);
   });
 
   it('opens with its contacts and its fix', async () => {

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useContactPicker } from '@/hooks/use-contact-picker';
 import { useHandoffs } from '@/hooks/use-handoffs';
-import { joinSpokenParts, spellDigits } from '@/lib/spoken-text';
+import { spellDigits } from '@/lib/spoken-text';
 
 type Props = { onPick: (name: string, phone: string) => void };
 
@@ -49,7 +49,7 @@ export function AddressBookPicker({ onPick }: Props): ReactElement {
                 tone={lineType === 'mobile' ? 'success' : 'neutral'}
                 title={text}
                 subtitle={t(`phone.lineTypes.${lineType}`)}
-                spokenLabel={joinSpokenParts([spellDigits(text), t(`phone.lineTypes.${lineType}`)])}
+                spokenTitle={spellDigits(text)}
                 onPress={() => chooseNumber(state.name, text)}
               />
             ))}

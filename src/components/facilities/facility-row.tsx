@@ -36,8 +36,8 @@ export function FacilityRow({ match, rank, routeText, onPress }: Props): ReactEl
         facility.name,
         formatLocality(facility),
         ...tags.map(({ label }) => label),
-        `${distance} ${t('results.straightLine')}`,
         routeText,
+        `${distance} ${t('results.straightLine')}`,
       ])}
       onPress={() => onPress()}
       className={`${ROW_CLASS_NAME} active:opacity-60`}
@@ -48,9 +48,13 @@ export function FacilityRow({ match, rank, routeText, onPress }: Props): ReactEl
         </View>
       )}
       <RowText title={facility.name} subtitle={formatLocality(facility)}>
-        {isLargeText && distanceText}
-        {routeText ? <Typography variant="secondary">{routeText}</Typography> : null}
         <TagList tags={tags} />
+        {routeText ? (
+          <Typography variant="secondary" className="mt-1">
+            {routeText}
+          </Typography>
+        ) : null}
+        {isLargeText && distanceText}
       </RowText>
       {!isLargeText && distanceText}
     </Pressable>

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { NearestFacilityList } from '@/components/facilities/nearest-facility-list';
 import { ResultsSkeleton } from '@/components/facilities/results-skeleton';
 import { AbroadListNotice, AbroadSheet } from '@/components/location/abroad-notices';
+import { EnableLocationButton } from '@/components/location/enable-location-button';
 import {
   BorderNotice,
   FixAgeNotice,
@@ -57,6 +58,7 @@ export function PositionResults({ fix, requestStatus, onRefresh }: Props): React
       <PositionStatusRow fix={fix} isLocating={isLocating} onRefresh={onRefresh} />
       {abroadCase && <AbroadListNotice abroadCase={abroadCase} />}
       <FixAgeNotice fix={fix} requestStatus={requestStatus} />
+      <EnableLocationButton />
       <LowAccuracyNotice fix={fix} />
       <BorderNotice origin={fix} />
       <NearestFacilityList origin={{ type: 'fix', fix }} routeText={routeText} />

@@ -14,7 +14,6 @@ export function ShortcutTile({ icon, tone, label, onPress }: Props): ReactElemen
   return (
     <Pressable
       role="button"
-      aria-label={label}
       onPress={() => onPress()}
       className={`gap-3 rounded-card bg-card p-4 active:opacity-60 ${widthClassName}`}
     >

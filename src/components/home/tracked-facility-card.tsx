@@ -8,6 +8,7 @@ import { BorderNotice } from '@/components/location/position-notices';
 import { Button } from '@/components/ui/button';
 import { Typography } from '@/components/ui/typography';
 import { useFormat } from '@/hooks/use-format';
+import { useAnnouncement } from '@/hooks/use-screen-reader';
 import { getPrimaryReason } from '@/lib/facility-labels';
 import { findNearestFacilities } from '@/lib/facility-search';
 import type { PositionFix } from '@/lib/position-fix';
@@ -20,6 +21,10 @@ export function TrackedFacilityCard({ fix, onSearch }: Props): ReactElement {
   const { formatKm } = useFormat();
   const { nearestMatches, primaryMatch } = findNearestFacilities(fix);
   const closerMatch = nearestMatches.find(({ distanceKm }) => distanceKm < primaryMatch.distanceKm);
+  const heading = closerMatch
+    ? t(`results.primary.${getPrimaryReason(primaryMatch, [closerMatch])}`)
+    : t('home.nearestNow');
+  useAnnouncement(`${heading}: ${primaryMatch.facility.name}`);
 
   function openDetail(): void {
     navigation.navigate('FacilityDetail', {
@@ -31,15 +36,7 @@ export function TrackedFacilityCard({ fix, onSearch }: Props): ReactElement {
   return (
     <>
       <BorderNotice origin={fix} />
-      <PrimaryFacilityCard
-        match={primaryMatch}
-        heading={
-          closerMatch
-            ? t(`results.primary.${getPrimaryReason(primaryMatch, [closerMatch])}`)
-            : t('home.nearestNow')
-        }
-        onOpen={openDetail}
-      >
+      <PrimaryFacilityCard match={primaryMatch} heading={heading} onOpen={openDetail}>
         {closerMatch && (
           <Typography variant="secondary" color="hero-muted-foreground">
             {t('home.closerFacility', {

@@ -13,7 +13,6 @@ import { useNow } from '@/hooks/use-now';
 import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatCoordinates } from '@/lib/coordinates';
 import { isFixFresh, type PositionFix } from '@/lib/position-fix';
-import { joinSpokenParts } from '@/lib/spoken-text';
 
 type Props = { fix: PositionFix; onOpen: () => void };
 
@@ -38,13 +37,6 @@ export function CoordinatesCard({ fix, onOpen }: Props): ReactElement {
     >
       <Pressable
         role="button"
-        aria-label={joinSpokenParts([
-          t('whereAmI.title'),
-          staleText,
-          coordinates,
-          details,
-          townText,
-        ])}
         onPress={() => onOpen()}
         className={`gap-1 active:opacity-60 ${isLargeText ? '' : 'flex-1'}`}
       >

@@ -6,7 +6,7 @@ import { GroupHeading } from '@/components/ui/group-heading';
 import { LinkRow } from '@/components/ui/list-row';
 import { OTHER_HELP_NUMBERS } from '@/constants/emergency-numbers';
 import { useHandoffs } from '@/hooks/use-handoffs';
-import { joinSpokenParts, spellDigits } from '@/lib/spoken-text';
+import { spellDigits } from '@/lib/spoken-text';
 
 const TONES_BY_ID = { ambulance: 'danger', nonUrgent: 'success', deaf: 'info' } as const;
 
@@ -24,10 +24,7 @@ export function OtherHelpNumbers(): ReactElement {
             tone={TONES_BY_ID[id]}
             title={phoneNumber}
             subtitle={t(`whereAmI.numbers.${id}`)}
-            spokenLabel={joinSpokenParts([
-              t('common.callName', { name: spellDigits(phoneNumber) }),
-              t(`whereAmI.numbers.${id}`),
-            ])}
+            spokenTitle={t('common.callName', { name: spellDigits(phoneNumber) })}
             trailingIcon="call"
             onPress={() => openDialer(phoneNumber)}
           />

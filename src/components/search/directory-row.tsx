@@ -10,7 +10,6 @@ import { TagList } from '@/components/ui/tag';
 import type { Facility } from '@/lib/catalog';
 import type { DirectoryItem } from '@/lib/directory-search';
 import { formatLocality } from '@/lib/facility-labels';
-import { joinSpokenParts } from '@/lib/spoken-text';
 import type { Town } from '@/lib/towns';
 
 function TownRow({ town }: { town: Town }): ReactElement {
@@ -32,21 +31,18 @@ function TownRow({ town }: { town: Town }): ReactElement {
 function HospitalRow({ facility }: { facility: Facility }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tags = getFacilityTags({ facility }, t);
-  const locality = formatLocality(facility);
   return (
     <LinkRow
       icon="hospital"
       tone="info"
       title={facility.name}
-      subtitle={locality}
-      spokenLabel={joinSpokenParts([facility.name, locality, ...tags.map(({ label }) => label)])}
+      subtitle={formatLocality(facility)}
       onPress={() => {
         Keyboard.dismiss();
         navigation.navigate('FacilityDetail', { facility });
       }}
     >
-      <TagList tags={tags} />
+      <TagList tags={getFacilityTags({ facility }, t)} />
     </LinkRow>
   );
 }

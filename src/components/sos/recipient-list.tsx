@@ -6,7 +6,6 @@ import { RowCard } from '@/components/ui/card';
 import { CheckMark } from '@/components/ui/check-mark';
 import { ROW_CLASS_NAME } from '@/components/ui/list-row';
 import type { SosContact } from '@/lib/sos-contact';
-import { joinSpokenParts, spellDigits } from '@/lib/spoken-text';
 
 type Props = {
   contacts: SosContact[];
@@ -21,7 +20,6 @@ export function RecipientList({ contacts, recipients, onToggle }: Props): ReactE
         <Pressable
           key={contact.id}
           role="checkbox"
-          aria-label={joinSpokenParts([contact.name, spellDigits(contact.phone)])}
           aria-checked={recipients.includes(contact)}
           onPress={() => onToggle(contact.id)}
           className={`${ROW_CLASS_NAME} active:opacity-60`}

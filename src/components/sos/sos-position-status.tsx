@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EnableLocationButton } from '@/components/location/enable-location-button';
 import { FixAgeNotice, LowAccuracyNotice } from '@/components/location/position-notices';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useLocationSettings } from '@/hooks/use-location-settings';
 import { useNow } from '@/hooks/use-now';
 import type { PositionRequest } from '@/hooks/use-position-request';
 import { hasLowAccuracy, isFixFresh } from '@/lib/position-fix';
@@ -15,7 +15,6 @@ type Props = { request: PositionRequest };
 
 export function SosPositionStatus({ request }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const openLocationSettings = useLocationSettings();
   const nowMs = useNow();
   const fix = useAppStore('position', (state) => state.fix);
   const access = useAppStore('locationAccess', (state) => state.access);
@@ -27,13 +26,7 @@ export function SosPositionStatus({ request }: Props): ReactElement | null {
       {fix && <FixAgeNotice fix={fix} requestStatus={request.status} />}
       {fix && <LowAccuracyNotice fix={fix} />}
       {!fix && <Notice icon="locationOff" tone="warning" body={t('sos.noPosition')} />}
-      {isAccessBlocked(access) && (
-        <Button
-          variant="secondary"
-          label={t('sos.turnOnLocation')}
-          onPress={openLocationSettings}
-        />
-      )}
+      <EnableLocationButton />
       {!isAccessBlocked(access) && needsRefresh && (
         <Button
           variant="secondary"

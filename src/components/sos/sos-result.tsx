@@ -35,7 +35,7 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
   const { result } = attempt;
   const isError = result === 'unavailable' || result === 'failed';
   const mayBeSent = result === 'sent' || result === 'unknown';
-  const isFollowUpOffered = mayBeSent && flow.hasBetterFix;
+  const isFollowUpOffered = flow.hasBetterFix && result !== 'unavailable';
   const names = contacts
     .filter(({ phone }) => attempt.recipients.includes(phone))
     .map(({ name }) => name)

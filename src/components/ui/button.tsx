@@ -6,7 +6,6 @@ import { Typography } from '@/components/ui/typography';
 import type { ColorToken } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useIsCompact } from '@/hooks/use-system-state';
-import { spellEmergencyNumbers } from '@/lib/spoken-text';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'primary-foreground' },
@@ -32,7 +31,7 @@ type Props = {
 export function Button({
   label,
   onPress,
-  spokenLabel = label,
+  spokenLabel,
   variant = 'primary',
   icon,
   isDisabled = false,
@@ -45,7 +44,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={spellEmergencyNumbers(spokenLabel)}
+      aria-label={spokenLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={`min-h-14 max-w-full flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-75 ${paddingClassName} ${variantClassName} ${className}`}

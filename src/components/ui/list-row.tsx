@@ -7,7 +7,6 @@ import { Typography } from '@/components/ui/typography';
 import type { ColorToken, Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useIsLargeText } from '@/hooks/use-system-state';
-import { joinSpokenParts } from '@/lib/spoken-text';
 
 export const ROW_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 py-3';
 
@@ -58,7 +57,6 @@ type LinkRowProps = RowTextProps & {
   onPress: () => void;
   tone?: Tone;
   value?: string;
-  spokenLabel?: string;
   trailingIcon?: IconName | null;
 };
 
@@ -67,7 +65,6 @@ export function LinkRow({
   onPress,
   tone,
   value,
-  spokenLabel,
   trailingIcon = 'chevron',
   children,
   ...textProps
@@ -82,7 +79,6 @@ export function LinkRow({
   return (
     <Pressable
       role="button"
-      aria-label={spokenLabel ?? joinSpokenParts([textProps.title, textProps.subtitle, value])}
       onPress={() => onPress()}
       className={`${ROW_CLASS_NAME} active:opacity-60`}
     >

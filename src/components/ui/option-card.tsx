@@ -5,7 +5,6 @@ import { CheckMark } from '@/components/ui/check-mark';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ROW_CLASS_NAME, RowText } from '@/components/ui/list-row';
 import type { IconName } from '@/constants/icons';
-import { joinSpokenParts } from '@/lib/spoken-text';
 
 type Props = {
   title: string;
@@ -19,7 +18,7 @@ type Props = {
 export function OptionCard({
   title,
   subtitle,
-  spokenTitle = title,
+  spokenTitle,
   icon,
   isSelected,
   onSelect,
@@ -27,13 +26,12 @@ export function OptionCard({
   return (
     <Pressable
       role="radio"
-      aria-label={joinSpokenParts([spokenTitle, subtitle])}
       aria-checked={isSelected}
       onPress={() => onSelect()}
       className={`${ROW_CLASS_NAME} rounded-card border-2 bg-card px-4 active:opacity-60 ${isSelected ? 'border-primary' : 'border-card'}`}
     >
       {icon && <IconTile icon={icon} />}
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} spokenTitle={spokenTitle} subtitle={subtitle} />
       <CheckMark isChecked={isSelected} shape="round" />
     </Pressable>
   );

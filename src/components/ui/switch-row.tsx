@@ -8,7 +8,6 @@ import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { TRANSITION_MS } from '@/constants/motion';
 import { useIsCompact, useIsLargeText } from '@/hooks/use-system-state';
-import { joinSpokenParts } from '@/lib/spoken-text';
 
 const THUMB_TRAVEL_PX = 20;
 
@@ -43,7 +42,6 @@ export function SwitchRow({
   return (
     <Pressable
       role="switch"
-      aria-label={joinSpokenParts([title, subtitle])}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}

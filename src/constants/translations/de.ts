@@ -73,6 +73,7 @@ export const de: Translations = {
     },
   },
   locationProblem: {
+    turnOn: 'Standort einschalten',
     allow: 'Standort erlauben',
     refused: {
       title: 'Standort nicht erlaubt',
@@ -126,7 +127,7 @@ export const de: Translations = {
       nearestByLand: 'Am nächsten über Land',
     },
     primaryBelow:
-      'Die nächsten sind nicht für alle oder liegen jenseits des Meeres. Die hervorgehobene steht weiter unten.',
+      'Die nächsten sind nicht für alle oder nur übers Wasser erreichbar. Die hervorgehobene steht weiter unten.',
     beyondList: 'Weiter als die nächsten fünf',
     distanceNote:
       'Alle Entfernungen sind Luftlinie. Seen und Berge können die Fahrt stark verlängern. Die Hinweise sind kein ärztlicher Rat.',
@@ -148,7 +149,7 @@ export const de: Translations = {
   facility: {
     go: 'LOS',
     goTo: 'LOS zu {{name}}',
-    acrossWater: 'Nur übers Meer',
+    acrossWater: 'Nur übers Wasser',
     noRoad: 'Dorthin führt keine Straße. Ruf im Notfall die 112 an.',
     limits: {
       pediatric: 'Nur Kinder',
@@ -279,7 +280,6 @@ export const de: Translations = {
       'Gleich öffnet sich deine SMS-App: Prüfe, ob alle eingetragen sind. SMS können Geld kosten, die Zustellung ist nicht garantiert.',
     locatingHint: 'Du musst nicht warten. Du kannst jetzt senden.',
     noPosition: 'Dein Standort ist nicht verfügbar. Schreib in die Nachricht, wo du bist.',
-    turnOnLocation: 'Standort einschalten',
     refreshPosition: 'Neu orten',
     sendAgain: 'Erneut senden',
     shareInstead: 'Mit anderer App teilen',

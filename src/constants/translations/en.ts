@@ -71,6 +71,7 @@ export const en = {
     },
   },
   locationProblem: {
+    turnOn: 'Turn on location',
     allow: 'Allow location',
     refused: {
       title: 'Location is not allowed',
@@ -123,7 +124,7 @@ export const en = {
       nearestByLand: 'Nearest by land',
     },
     primaryBelow:
-      'The closest ones are not for everyone, or lie across the sea. The highlighted one is further down.',
+      'The closest ones are not for everyone, or lie across the water. The highlighted one is further down.',
     beyondList: 'Beyond the nearest five',
     distanceNote:
       'Distances are straight lines. Lakes and mountains can make the road much longer. Labels are not medical advice.',
@@ -145,7 +146,7 @@ export const en = {
   facility: {
     go: 'GO',
     goTo: 'GO to {{name}}',
-    acrossWater: 'Across the sea',
+    acrossWater: 'Across the water',
     noRoad: 'You cannot get there by road. In an emergency, call 112.',
     limits: {
       pediatric: 'Children only',
@@ -275,7 +276,6 @@ export const en = {
       'Your messages app opens next: check that everyone is listed. Texts may cost money and delivery is not guaranteed.',
     locatingHint: 'No need to wait. You can send now.',
     noPosition: 'Your position is not available. Write where you are in the message.',
-    turnOnLocation: 'Turn on location',
     refreshPosition: 'Update my position',
     sendAgain: 'Send again',
     shareInstead: 'Share with another app',

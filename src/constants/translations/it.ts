@@ -73,6 +73,7 @@ export const it: Translations = {
     },
   },
   locationProblem: {
+    turnOn: 'Attiva posizione',
     allow: 'Consenti posizione',
     refused: {
       title: 'Posizione non consentita',
@@ -126,7 +127,7 @@ export const it: Translations = {
       nearestByLand: 'Il più vicino via terra',
     },
     primaryBelow:
-      'I più vicini non sono per tutti o sono oltre il mare. Quello in evidenza è più in basso.',
+      'I più vicini non sono per tutti o non si raggiungono via terra. Quello in evidenza è più in basso.',
     beyondList: 'Oltre i cinque più vicini',
     distanceNote:
       'Le distanze sono in linea d’aria. Laghi e montagne possono allungare molto la strada. Le etichette non sono consigli medici.',
@@ -148,7 +149,7 @@ export const it: Translations = {
   facility: {
     go: 'VAI',
     goTo: 'VAI a {{name}}',
-    acrossWater: 'Oltre il mare',
+    acrossWater: 'Non raggiungibile via terra',
     noRoad: 'Non ci si arriva su strada. In emergenza chiama il 112.',
     limits: {
       pediatric: 'Solo bambini',
@@ -279,7 +280,6 @@ export const it: Translations = {
       'Si aprirà l’app dei messaggi: controlla che ci siano tutti i contatti. Gli SMS possono avere un costo e la consegna non è garantita.',
     locatingHint: 'Non serve aspettare. Puoi inviare subito.',
     noPosition: 'La tua posizione non è disponibile. Scrivi nel messaggio dove sei.',
-    turnOnLocation: 'Attiva posizione',
     refreshPosition: 'Aggiorna posizione',
     sendAgain: 'Invia di nuovo',
     shareInstead: 'Condividi con un’altra app',
