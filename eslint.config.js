@@ -38,7 +38,23 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [
+            { pattern: '@assets/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
   restrictImports(['index.tsx'], []),
   restrictImports(['src/**'], DEVICE_ADAPTERS),
   restrictImports(['src/components/**'], [...DEVICE_ADAPTERS, ...SCREENS]),

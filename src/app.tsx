@@ -16,6 +16,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { PaletteProvider } from '@/providers/palette-provider';
 import { ServicesProvider } from '@/providers/services-provider';
+import { TextScaleProvider } from '@/providers/text-scale-provider';
 import { TranslationProvider } from '@/providers/translation-provider';
 import { CrashScreen } from '@/screens/crash-screen';
 import { LaunchScreen } from '@/screens/launch-screen';
@@ -50,7 +51,9 @@ export function App({ services }: Props): ReactElement {
             <ServicesProvider services={services}>
               <TranslationProvider>
                 <PaletteProvider>
-                  <AppContent />
+                  <TextScaleProvider>
+                    <AppContent />
+                  </TextScaleProvider>
                 </PaletteProvider>
               </TranslationProvider>
             </ServicesProvider>

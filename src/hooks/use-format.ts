@@ -18,8 +18,7 @@ export function useFormat(): Format {
   const { t } = useTranslation();
 
   function formatKm(distanceKm: number): string {
-    const options = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
-    return `${distanceKm.toLocaleString(t('locale'), options)}\u00a0km`;
+    return t('common.km', { distanceKm, minimumFractionDigits: 1, maximumFractionDigits: 1 });
   }
 
   function formatDuration(durationS: number): string {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppStore } from '@/hooks/use-app-store';
-import { useIsForeground } from '@/hooks/use-system-state';
+import { useIsForeground } from '@/hooks/use-is-foreground';
 import { isAccessGranted } from '@/stores/location-access-store';
 
 const SWITCH_POLL_INTERVAL_MS = 2_000;

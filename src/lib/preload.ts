@@ -2,6 +2,7 @@ import { FACILITIES } from './catalog';
 import { checkCoverage } from './coverage';
 import { searchDirectory } from './directory-search';
 import { findNearestFacilities } from './facility-search';
+import { formatPhoneNumber } from './phone-number';
 
 // Bundled data loads and is indexed on first use. A discarded call moves that cost off a tap.
 
@@ -10,6 +11,10 @@ export function preloadLookup(): void {
   if (!facility) return;
   checkCoverage({ ...facility, accuracyM: null });
   findNearestFacilities(facility);
+}
+
+export function preloadPhoneFormats(): void {
+  formatPhoneNumber('+393000000000');
 }
 
 export function preloadDirectory(): void {

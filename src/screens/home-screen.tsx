@@ -20,7 +20,7 @@ import { useLocationShare } from '@/hooks/use-location-share';
 import { useNow } from '@/hooks/use-now';
 import { usePreload } from '@/hooks/use-preload';
 import { isFixFresh } from '@/lib/position-fix';
-import { preloadLookup } from '@/lib/preload';
+import { preloadLookup, preloadPhoneFormats } from '@/lib/preload';
 import type { ScreenProps } from '@/navigation/routes';
 import { isAccessBlocked } from '@/stores/location-access-store';
 
@@ -37,6 +37,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const freshFix = fix && isFixFresh(fix, nowMs) ? fix : null;
   const openWhereAmI = (): void => navigation.navigate('WhereAmI');
   usePreload(preloadLookup);
+  usePreload(preloadPhoneFormats);
 
   function askForHelp(): void {
     if (hasNoContacts) navigation.navigate('Contacts', { isSosPending: true });

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,9 +10,9 @@ import { TextField } from '@/components/ui/text-field';
 import { TitleBar } from '@/components/ui/title-bar';
 import { usePreload } from '@/hooks/use-preload';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { searchDirectory } from '@/lib/directory-search';
 import { preloadDirectory } from '@/lib/preload';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 const ESTIMATED_ROW_HEIGHT_PX = 72;
 
@@ -21,8 +21,10 @@ export function SearchScreen(): ReactElement {
   const isLargeText = useIsLargeText();
   const listRef = useRef<LegendListRef>(null);
   const [query, setQuery] = useState('');
-  const isQueryEmpty = query.trim() === '';
-  const items = isQueryEmpty ? [] : searchDirectory(query);
+  // The field shows each key at once; the list follows when there is time.
+  const listQuery = useDeferredValue(query);
+  const isQueryEmpty = listQuery.trim() === '';
+  const items = isQueryEmpty ? [] : searchDirectory(listQuery);
   const count = items.filter(({ type }) => type !== 'heading').length;
   const emptyState = isQueryEmpty ? 'empty' : 'noMatch';
   usePreload(preloadDirectory);
@@ -66,6 +68,7 @@ export function SearchScreen(): ReactElement {
         getItemType={(item) => item.type}
         renderItem={({ item }) => <DirectoryRow item={item} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        drawDistance={ESTIMATED_ROW_HEIGHT_PX * 2}
         recycleItems
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -76,7 +76,8 @@ export function createPositionStore(
       return tryWithTimeout(
         async () => {
           const position = await read();
-          if (resetCount !== initialResetCount) return;
+          const isCacheEmpty = source === 'cache' && position === null;
+          if (isCacheEmpty || resetCount !== initialResetCount) return;
           applyPosition(position, source);
           storeFix();
         },

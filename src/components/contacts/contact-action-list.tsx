@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ContactIdentity } from '@/components/contacts/contact-identity';
 import { RowCard } from '@/components/ui/card';
 import { ROW_CLASS_NAME } from '@/components/ui/list-row';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import type { SosContact } from '@/lib/sos-contact';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { contacts: SosContact[]; renderActions: (contact: SosContact) => ReactNode };
 

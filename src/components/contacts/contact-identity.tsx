@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/typography';
 import { TONES } from '@/constants/colors';
-import { useIsCompact } from '@/hooks/use-system-state';
 import { formatPhoneNumber } from '@/lib/phone-number';
 import type { SosContact } from '@/lib/sos-contact';
 import { spellDigits } from '@/lib/spoken-text';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsCompact } from '@/providers/text-scale-provider';
 
 const BADGE_TONES = [TONES.accent, TONES.info, TONES.success, TONES.warning, TONES.danger];
 

@@ -7,10 +7,10 @@ import { ROW_CLASS_NAME, RowText } from '@/components/ui/list-row';
 import { TagList } from '@/components/ui/tag';
 import { Typography } from '@/components/ui/typography';
 import { useFormat } from '@/hooks/use-format';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatLocality } from '@/lib/facility-labels';
 import type { FacilityMatch } from '@/lib/facility-search';
 import { joinSpokenParts } from '@/lib/spoken-text';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = {
   match: FacilityMatch;

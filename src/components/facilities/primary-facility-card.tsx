@@ -11,10 +11,10 @@ import { TagList } from '@/components/ui/tag';
 import { Typography } from '@/components/ui/typography';
 import { useFormat } from '@/hooks/use-format';
 import { useHandoffs } from '@/hooks/use-handoffs';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatLocality } from '@/lib/facility-labels';
 import type { FacilityMatch } from '@/lib/facility-search';
 import { joinSpokenParts } from '@/lib/spoken-text';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = {
   match: FacilityMatch;

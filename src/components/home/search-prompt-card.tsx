@@ -6,7 +6,7 @@ import { PinMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Typography } from '@/components/ui/typography';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { onSearch: () => void };
 

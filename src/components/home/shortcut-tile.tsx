@@ -5,7 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Typography } from '@/components/ui/typography';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { icon: IconName; tone: Tone; label: string; onPress: () => void };
 

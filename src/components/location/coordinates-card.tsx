@@ -10,9 +10,9 @@ import { useFormat } from '@/hooks/use-format';
 import { useHandoffs } from '@/hooks/use-handoffs';
 import { useNearestTown } from '@/hooks/use-nearest-town';
 import { useNow } from '@/hooks/use-now';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatCoordinates } from '@/lib/coordinates';
 import { isFixFresh, type PositionFix } from '@/lib/position-fix';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { fix: PositionFix; onOpen: () => void };
 

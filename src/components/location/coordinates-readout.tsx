@@ -8,9 +8,9 @@ import { HeroCard } from '@/components/ui/hero-card';
 import { Typography } from '@/components/ui/typography';
 import { useHandoffs } from '@/hooks/use-handoffs';
 import { useNearestTown } from '@/hooks/use-nearest-town';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { formatCoordinates, formatDegrees } from '@/lib/coordinates';
 import type { PositionFix } from '@/lib/position-fix';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { fix: PositionFix };
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { RowText } from '@/components/ui/list-row';
 import { Pulse } from '@/components/ui/skeleton';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { hint: string };
 

@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import type { PositionFix } from '@/lib/position-fix';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { fix: PositionFix; isLocating: boolean; onRefresh: () => void };
 

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsCompact, useIsLargeText } from '@/hooks/use-system-state';
+import { useIsCompact, useIsLargeText } from '@/providers/text-scale-provider';
 
 const PIN_TO_TILE_RATIO = 0.72;
 const RADIUS_TO_TILE_RATIO = 0.28;

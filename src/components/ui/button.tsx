@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import type { ColorToken } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useIsCompact } from '@/hooks/use-system-state';
+import { useIsCompact } from '@/providers/text-scale-provider';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'primary-foreground' },

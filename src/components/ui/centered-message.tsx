@@ -6,7 +6,7 @@ import { Typography } from '@/components/ui/typography';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
-import { useIsCompact } from '@/hooks/use-system-state';
+import { useIsCompact } from '@/providers/text-scale-provider';
 
 type Props = { icon: IconName; tone: Tone; title: string; body: string };
 

@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '@/hooks/use-system-state';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsCompact } from '@/providers/text-scale-provider';
 
 const RING_CLASS_NAME = 'absolute rounded-full bg-hero-action-foreground opacity-20';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { TONES, type Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 const SIZES = {
   small: { className: 'size-10 rounded-tile', iconSize: 22 },

@@ -4,8 +4,8 @@ import { Platform, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { ICONS, type IconName } from '@/constants/icons';
-import { useFontScale } from '@/hooks/use-system-state';
 import { usePalette } from '@/providers/palette-provider';
+import { useFontScale } from '@/providers/text-scale-provider';
 
 type Props = { name: IconName; size?: number; color?: ColorToken };
 

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Typography } from '@/components/ui/typography';
 import type { ColorToken, Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 export const ROW_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 py-3';
 

@@ -6,9 +6,9 @@ import { Typography } from '@/components/ui/typography';
 import { TONES, type Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { spellEmergencyNumbers } from '@/lib/spoken-text';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { icon: IconName; body: string; title?: string; tone?: Tone };
 

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 /** Leaves the focused field's error and number preview visible above the keyboard. */
 const KEYBOARD_CLEARANCE_PX = 110;

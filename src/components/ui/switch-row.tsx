@@ -7,7 +7,7 @@ import { ROW_CLASS_NAME, RowText } from '@/components/ui/list-row';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { TRANSITION_MS } from '@/constants/motion';
-import { useIsCompact, useIsLargeText } from '@/hooks/use-system-state';
+import { useIsCompact, useIsLargeText } from '@/providers/text-scale-provider';
 
 const THUMB_TRAVEL_PX = 20;
 

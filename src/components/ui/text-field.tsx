@@ -5,8 +5,8 @@ import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   label: string;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Typography } from '@/components/ui/typography';
 import { useTitleFocus } from '@/hooks/use-screen-reader';
-import { useIsLargeText } from '@/hooks/use-system-state';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { title: string };
 

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { useIsLargeText } from '@/hooks/use-system-state';
 import { spellEmergencyNumbers } from '@/lib/spoken-text';
 import { usePalette } from '@/providers/palette-provider';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 const VARIANT_CLASSES = {
   numeral: 'font-inter-bold text-numeral',

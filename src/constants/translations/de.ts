@@ -13,6 +13,7 @@ export const de: Translations = {
     done: 'Fertig',
     retry: 'Erneut versuchen',
     openSettings: 'Einstellungen öffnen',
+    km: '{{distanceKm, number}}\u00a0km',
     version: 'Version {{version}}',
     callName: '{{name}} anrufen',
     copyCoordinates: 'Koordinaten kopieren',

@@ -12,6 +12,7 @@ export const en = {
     done: 'Done',
     retry: 'Try again',
     openSettings: 'Open settings',
+    km: '{{distanceKm, number}}\u00a0km',
     version: 'Version {{version}}',
     callName: 'Call {{name}}',
     copyCoordinates: 'Copy coordinates',

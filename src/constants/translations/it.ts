@@ -13,6 +13,7 @@ export const it: Translations = {
     done: 'Fine',
     retry: 'Riprova',
     openSettings: 'Apri impostazioni',
+    km: '{{distanceKm, number}}\u00a0km',
     version: 'Versione {{version}}',
     callName: 'Chiama {{name}}',
     copyCoordinates: 'Copia coordinate',
