@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { App } from '@/app';
 
 import { ControlPanel } from './panel/control-panel';
-import { Workbench } from './panel/workbench';
+import { PreviewLayout } from './panel/preview-layout';
 import { loadPersistentDevice } from './persistent-device';
 import { createStandInServices } from './stand-ins/create-stand-in-services';
 import type { SimulatedDevice } from './stand-ins/device-state';
@@ -17,7 +17,7 @@ function SimulatedApp({ device }: Props): ReactElement {
   return <App services={services} />;
 }
 
-function DeviceWorkbench({ device }: Props): ReactElement {
+function DevicePreview({ device }: Props): ReactElement {
   const [launchCount, setLaunchCount] = useState(0);
   const fontScale = useStore(device, (state) => state.fontScale);
 
@@ -27,12 +27,12 @@ function DeviceWorkbench({ device }: Props): ReactElement {
   }, [fontScale]);
 
   return (
-    <Workbench
+    <PreviewLayout
       device={device}
       panel={<ControlPanel device={device} onRestart={() => setLaunchCount(launchCount + 1)} />}
     >
       <SimulatedApp key={launchCount} device={device} />
-    </Workbench>
+    </PreviewLayout>
   );
 }
 
@@ -47,5 +47,5 @@ export function DevRoot(): ReactElement | null {
     });
   }, []);
 
-  return device && <DeviceWorkbench device={device} />;
+  return device && <DevicePreview device={device} />;
 }

@@ -78,10 +78,10 @@ export function LocationControls({ device, onRestart }: Props): ReactElement {
         <Text style={panelStyles.text}>Expected latitude (±90), then longitude (±180).</Text>
       )}
       <Choice
-        label="Accuracy"
+        label="Accuracy (restarts the app)"
         options={{ '12 m': 12, '2 km': 2000, '5 km': 5000, missing: null }}
         value={state.accuracyM}
-        onChange={(accuracyM) => changeMeasurement({ accuracyM })}
+        onChange={(accuracyM) => restartWithoutFix({ accuracyM })}
       />
       <Choice
         label="Age (restarts the app)"

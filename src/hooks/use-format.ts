@@ -13,12 +13,23 @@ type Format = {
   formatFixDetails: (fix: PositionFix, nowMs: number) => string;
 };
 
+// Constructing a formatter costs far more than using one.
+const decimalFormatsByLocale = new Map<string, Intl.NumberFormat>();
+
+function getDecimalFormat(locale: string): Intl.NumberFormat {
+  const format =
+    decimalFormatsByLocale.get(locale) ??
+    new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  decimalFormatsByLocale.set(locale, format);
+  return format;
+}
+
 /** Units follow a no-break space, so that a line never ends between a number and its unit. */
 export function useFormat(): Format {
   const { t } = useTranslation();
 
   function formatKm(distanceKm: number): string {
-    return t('common.km', { distanceKm, minimumFractionDigits: 1, maximumFractionDigits: 1 });
+    return `${getDecimalFormat(t('locale')).format(distanceKm)}\u00a0km`;
   }
 
   function formatDuration(durationS: number): string {

@@ -37,17 +37,23 @@ export function useSosFlow(contacts: SosContact[]): SosFlow {
     isBetterFix(message.fix, groupSend.fix, groupSend.sentAtMs);
 
   async function sendToRecipients(): Promise<void> {
-    const sentAtMs = Date.now();
-    if (!isOpeningComposer) playConfirmation();
+    if (isOpeningComposer) return;
+    playConfirmation();
+    const newGroupSend = { fix: message.fix, sentAtMs: Date.now() };
     const phoneNumbers = recipients.map(({ phone }) => phone);
-    const isAccepted = await sendMessage(phoneNumbers, message.body);
-    if (isAccepted) setGroupSend({ fix: message.fix, sentAtMs });
+    let isNotSent = false;
+    const isAccepted = await sendMessage(phoneNumbers, message.body, () => {
+      isNotSent = true;
+      // When a follow-up is not sent, the recipients still hold the earlier position.
+      setGroupSend(groupSend ?? newGroupSend);
+    });
+    if (isAccepted && !isNotSent) setGroupSend(newGroupSend);
   }
 
   return {
     body: message.body,
     recipients,
-    attempt: groupSend && attempt,
+    attempt: groupSend === null ? null : attempt,
     hasBetterFix,
     isOpeningComposer,
     toggleRecipient: (contactId) =>

@@ -17,7 +17,7 @@ export type FacilitySearchEntry = { facilityIndex: number; searchText: string };
 const MAX_RESULT_COUNT = 30;
 
 const RANK = {
-  place: 0,
+  locality: 0,
   wholeWordsInName: 1,
   wholeWords: 2,
   wordStartsInName: 3,
@@ -54,8 +54,9 @@ function createEntryRanker(words: string[]): (entry: FacilitySearchEntry) => num
   return ({ searchText }) => {
     if (!matchesAll(searchText, wordStartPatterns)) return RANK.none;
 
-    const [nameText = '', ...placeTexts] = searchText.split(',');
-    if (placeTexts.some((placeText) => fullNamePattern.test(placeText))) return RANK.place;
+    const [nameText = '', ...localityTexts] = searchText.split(',');
+    if (localityTexts.some((localityText) => fullNamePattern.test(localityText)))
+      return RANK.locality;
     if (matchesAll(nameText, wholeWordPatterns)) return RANK.wholeWordsInName;
     if (matchesAll(searchText, wholeWordPatterns)) return RANK.wholeWords;
     return matchesAll(nameText, wordStartPatterns) ? RANK.wordStartsInName : RANK.wordStarts;

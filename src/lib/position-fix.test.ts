@@ -20,6 +20,23 @@ describe('isFixFresh', () => {
 });
 
 describe('selectLatestFix', () => {
+  const COARSE = { accuracyM: 3000, coverage: 'unknown' };
+
+  it('keeps a fresh accurate fix over a newer inaccurate one around it', () => {
+    const accurateFix = createFix(30);
+    expect(selectLatestFix(accurateFix, createFix(0, COARSE), NOW_MS)).toBe(accurateFix);
+  });
+
+  it('takes a newer inaccurate fix that shows a move', () => {
+    const distantFix = createFix(0, { ...COARSE, lat: 45.6 });
+    expect(selectLatestFix(createFix(30), distantFix, NOW_MS)).toBe(distantFix);
+  });
+
+  it('takes a newer inaccurate fix over a stale accurate one', () => {
+    const coarseFix = createFix(0, COARSE);
+    expect(selectLatestFix(createFix(600), coarseFix, NOW_MS)).toBe(coarseFix);
+  });
+
   it.each([
     ['replaces an older fix', 60, 10, 10],
     ['ignores an older candidate', 10, 60, 10],

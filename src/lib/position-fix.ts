@@ -24,6 +24,16 @@ export function isFixFresh(fix: PositionFix, nowMs: number): boolean {
   return Math.abs(getFixAgeMs(fix, nowMs)) < MAX_FRESH_AGE_MS;
 }
 
+export function hasLowAccuracy(fix: PositionFix): boolean {
+  return fix.coverage === 'unknown' || fix.isApproximate;
+}
+
+/** An inaccurate fix whose radius contains an accurate one says nothing new. */
+function isRefinedBy(coarseFix: PositionFix, fineFix: PositionFix): boolean {
+  const isWithinRadius = getDistanceKm(coarseFix, fineFix) * 1000 < (coarseFix.accuracyM ?? 0);
+  return hasLowAccuracy(coarseFix) && !hasLowAccuracy(fineFix) && isWithinRadius;
+}
+
 /** Compares absolute ages, so that a fix dated in the future does not outrank every later one. */
 export function selectLatestFix(
   currentFix: PositionFix | null,
@@ -31,13 +41,10 @@ export function selectLatestFix(
   nowMs: number,
 ): PositionFix {
   if (currentFix === null) return candidateFix;
+  if (isFixFresh(currentFix, nowMs) && isRefinedBy(candidateFix, currentFix)) return currentFix;
   const currentAgeMs = Math.abs(getFixAgeMs(currentFix, nowMs));
   const candidateAgeMs = Math.abs(getFixAgeMs(candidateFix, nowMs));
   return candidateAgeMs <= currentAgeMs ? candidateFix : currentFix;
-}
-
-export function hasLowAccuracy(fix: PositionFix): boolean {
-  return fix.coverage === 'unknown' || fix.isApproximate;
 }
 
 /** Whether `newFix` tells a recipient of `sentFix`, sent at `sentAtMs`, something useful. */

@@ -54,6 +54,10 @@ export const getTowns = createLazyGetter((): readonly Town[] =>
   getTownTable().names.map((_name, townIndex) => getTown(townIndex)),
 );
 
+export function formatTownName({ name, province }: Town): string {
+  return `${name} (${province})`;
+}
+
 export function getTownsInBounds({ south, north, west, east }: Bounds): Town[] {
   const { latitudes, longitudes } = getTownTable();
   const towns: Town[] = [];

@@ -33,16 +33,11 @@ export function ContactFormScreen({ navigation, route }: ScreenProps<'ContactFor
   }
 
   const footer = (
-    <>
-      {saveStatus === 'failed' && (
-        <Notice icon="error" tone="danger" body={t('contactForm.saveFailed')} />
-      )}
-      <Button
-        label={t('contactForm.save')}
-        isDisabled={saveStatus === 'saving' || saveStatus === 'saved'}
-        onPress={submitForm}
-      />
-    </>
+    <Button
+      label={t('contactForm.save')}
+      isDisabled={saveStatus === 'saving' || saveStatus === 'saved'}
+      onPress={submitForm}
+    />
   );
 
   return (
@@ -58,7 +53,11 @@ export function ContactFormScreen({ navigation, route }: ScreenProps<'ContactFor
         </>
       )}
       <ContactFields form={form} />
-      <Notice icon="lock" body={t('contacts.storageNote')} />
+      {saveStatus === 'failed' ? (
+        <Notice icon="error" tone="danger" body={t('contactForm.saveFailed')} />
+      ) : (
+        <Notice icon="lock" body={t('contacts.storageNote')} />
+      )}
       {blockedAction && (
         <ConfirmationSheet
           icon="edit"

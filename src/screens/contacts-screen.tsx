@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ContactsUnavailable } from '@/components/contacts/contacts-unavailable';
 import { SavedContactList } from '@/components/contacts/saved-contact-list';
-import { ShareLocationLink } from '@/components/sos/share-location-link';
+import { ShareLocationButton } from '@/components/sos/share-location-button';
 import { Button } from '@/components/ui/button';
 import { CenteredMessage } from '@/components/ui/centered-message';
 import { Footnote } from '@/components/ui/footnote';
@@ -31,19 +31,19 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
 
   const isEmpty = list.contacts.length === 0;
   const isFull = list.contacts.length >= MAX_CONTACT_COUNT;
-  const canContinueSos = isSosPending && !isEmpty;
   const emptyState = isSosPending ? 'emptyForSos' : 'empty';
   const footer = (
     <>
       {isFull && <Footnote isCentered text={t('contacts.full')} />}
       <Button
-        variant={canContinueSos ? 'secondary' : 'primary'}
+        variant={isSosPending ? 'secondary' : 'primary'}
         icon="add"
         label={t('contacts.add')}
         isDisabled={isFull}
         onPress={() => navigation.navigate('ContactForm')}
       />
-      {canContinueSos && (
+      {isSosPending && isEmpty && <ShareLocationButton />}
+      {isSosPending && !isEmpty && (
         <Button icon="message" label={t('sos.action')} onPress={() => navigation.replace('Sos')} />
       )}
     </>
@@ -63,11 +63,7 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
       ) : (
         <SavedContactList contacts={list.contacts} />
       )}
-      {isEmpty && isSosPending ? (
-        <ShareLocationLink />
-      ) : (
-        <Notice icon="lock" body={t('contacts.storageNote')} />
-      )}
+      {!isSosPending && <Notice icon="lock" body={t('contacts.storageNote')} />}
     </ScreenLayout>
   );
 }

@@ -34,7 +34,7 @@ export function FacilityDetailScreen({ route }: ScreenProps<'FacilityDetail'>): 
     <ButtonRow>
       <Button
         variant={isAcrossWater ? 'secondary' : 'primary'}
-        className="min-w-32 grow"
+        className="min-w-24 grow"
         icon="go"
         label={t('facility.go')}
         spokenLabel={t('facility.goTo', { name: facility.name })}
@@ -51,7 +51,11 @@ export function FacilityDetailScreen({ route }: ScreenProps<'FacilityDetail'>): 
   );
 
   return (
-    <ScreenLayout header={<TitleBar title={t('detail.title')} />} footer={footer}>
+    <ScreenLayout
+      isFooterAlwaysPinned
+      header={<TitleBar title={t('detail.title')} />}
+      footer={footer}
+    >
       <FacilitySummaryCard facility={facility} search={search} />
       {abroadCase && <AbroadListNotice abroadCase={abroadCase} />}
       {isAcrossWater && (

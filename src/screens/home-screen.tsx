@@ -22,18 +22,18 @@ import { usePreload } from '@/hooks/use-preload';
 import { isFixFresh } from '@/lib/position-fix';
 import { preloadLookup, preloadPhoneFormats } from '@/lib/preload';
 import type { ScreenProps } from '@/navigation/routes';
-import { isAccessBlocked } from '@/stores/location-access-store';
+import { selectHasNoContacts } from '@/stores/contacts-store';
+import { isLocationUnavailable } from '@/stores/location-access-store';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const share = useLocationShare();
   const nowMs = useNow();
   const fix = useAppStore('position', (state) => state.fix);
-  const isLocationBlocked = useAppStore('locationAccess', ({ access }) => isAccessBlocked(access));
-  const hasNoContacts = useAppStore(
-    'contacts',
-    ({ list }) => list.status === 'loaded' && list.contacts.length === 0,
+  const isUnavailable = useAppStore('locationAccess', ({ access }) =>
+    isLocationUnavailable(access),
   );
+  const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
   const freshFix = fix && isFixFresh(fix, nowMs) ? fix : null;
   const openWhereAmI = (): void => navigation.navigate('WhereAmI');
   usePreload(preloadLookup);
@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       {fix && <CoordinatesCard fix={fix} onOpen={openWhereAmI} />}
       <TrackingOfferCard />
       <RowCard>
-        {!isLocationBlocked && <TownSearchLink />}
+        {!isUnavailable && <TownSearchLink />}
         {!fix && (
           <LinkRow
             icon="speak"

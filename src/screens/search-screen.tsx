@@ -1,7 +1,8 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { DirectoryRow } from '@/components/search/directory-row';
 import { CenteredMessage } from '@/components/ui/centered-message';
@@ -14,11 +15,17 @@ import { searchDirectory } from '@/lib/directory-search';
 import { preloadDirectory } from '@/lib/preload';
 import { useIsLargeText } from '@/providers/text-scale-provider';
 
-const ESTIMATED_ROW_HEIGHT_PX = 72;
+const ESTIMATED_ROW_HEIGHT_PX = 60;
+
+/** A result opens on the first tap, also with the keyboard up. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} keyboardShouldPersistTaps="handled" />;
+}
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const listRef = useRef<LegendListRef>(null);
   const [query, setQuery] = useState('');
   // The field shows each key at once; the list follows when there is time.
@@ -38,7 +45,7 @@ export function SearchScreen(): ReactElement {
 
   const header = (
     <View className="gap-3 px-5 py-2">
-      <TitleBar title={t('search.title')} />
+      <TitleBar title={t('search.title')} takesFocus={false} />
       <TextField
         autoFocus
         label={t('search.field')}
@@ -65,14 +72,13 @@ export function SearchScreen(): ReactElement {
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
         renderItem={({ item }) => <DirectoryRow item={item} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
         drawDistance={ESTIMATED_ROW_HEIGHT_PX * 2}
         recycleItems
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        renderScrollComponent={renderScrollView}
         style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: keyboardHeight }}
         ListHeaderComponent={isLargeText ? header : null}
         ListEmptyComponent={
           <View className="px-5">

@@ -16,17 +16,19 @@ import { useTrackingToggle } from '@/hooks/use-tracking-toggle';
 import { CATALOG_META } from '@/lib/catalog';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/services-provider';
-import { isAccessBlocked } from '@/stores/location-access-store';
+import { isLocationUnavailable } from '@/stores/location-access-store';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { routeProvider, appVersion } = useServices();
   const settings = useAppStore('settings', (state) => state);
-  const isLocationBlocked = useAppStore('locationAccess', ({ access }) => isAccessBlocked(access));
+  const isUnavailable = useAppStore('locationAccess', ({ access }) =>
+    isLocationUnavailable(access),
+  );
   const saveSetting = useSaveSetting();
   const setTracking = useTrackingToggle();
   const hasRouting = routeProvider !== null;
-  const isTrackingPaused = settings.trackingEnabled && isLocationBlocked;
+  const isTrackingPaused = settings.trackingEnabled && isUnavailable;
 
   return (
     <ScreenLayout header={<TitleBar title={t('settings.title')} />}>

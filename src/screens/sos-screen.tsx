@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactsUnavailable } from '@/components/contacts/contacts-unavailable';
-import { ShareLocationLink } from '@/components/sos/share-location-link';
+import { ShareLocationButton } from '@/components/sos/share-location-button';
 import { SosPreview } from '@/components/sos/sos-preview';
 import { SosResult } from '@/components/sos/sos-result';
 import { ScreenLayout } from '@/components/ui/screen-layout';
@@ -11,6 +11,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { usePositionRequest } from '@/hooks/use-position-request';
 import { useSosFlow } from '@/hooks/use-sos-flow';
 import type { ScreenProps } from '@/navigation/routes';
+import { selectHasNoContacts } from '@/stores/contacts-store';
 
 /** The result replaces the preview in place: a stack transition would run under the composer. */
 export function SosScreen({ navigation }: ScreenProps<'Sos'>): ReactElement {
@@ -21,15 +22,18 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>): ReactElement {
   const contacts = list.status === 'loaded' ? list.contacts : [];
   const flow = useSosFlow(contacts);
 
-  const hasNoContacts = list.status === 'loaded' && contacts.length === 0;
+  const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
   useEffect(() => {
     if (hasNoContacts) navigation.replace('Contacts', { isSosPending: true });
   }, [hasNoContacts, navigation]);
 
   if (list.status !== 'loaded') {
     return (
-      <ScreenLayout header={<TitleBar title={t('sos.title')} />}>
-        <ShareLocationLink />
+      <ScreenLayout
+        header={<TitleBar title={t('sos.title')} />}
+        isFooterAlwaysPinned
+        footer={<ShareLocationButton />}
+      >
         <ContactsUnavailable status={list.status} />
       </ScreenLayout>
     );

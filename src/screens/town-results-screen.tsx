@@ -5,6 +5,7 @@ import { NearestFacilityList } from '@/components/facilities/nearest-facility-li
 import { ResultsLayout } from '@/components/facilities/results-layout';
 import { BorderNotice } from '@/components/location/position-notices';
 import { Notice } from '@/components/ui/notice';
+import { formatTownName } from '@/lib/towns';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function TownResultsScreen({ route }: ScreenProps<'TownResults'>): ReactElement {
@@ -15,7 +16,7 @@ export function TownResultsScreen({ route }: ScreenProps<'TownResults'>): ReactE
       <Notice
         icon="pin"
         tone="info"
-        title={t('results.town.noticeTitle', { town: `${town.name} (${town.province})` })}
+        title={t('results.town.noticeTitle', { town: formatTownName(town) })}
         body={t('results.town.noticeBody')}
       />
       <BorderNotice origin={town} />

@@ -12,10 +12,12 @@ import { TERMS_VERSION } from '@/constants/terms';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useSaveSetting } from '@/hooks/use-save-setting';
 import { useTitleFocus } from '@/hooks/use-screen-reader';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const saveSetting = useSaveSetting();
+  const isLargeText = useIsLargeText();
   const titleRef = useTitleFocus(true);
   const hasAcceptedOtherVersion = useAppStore(
     'settings',
@@ -34,7 +36,7 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <View className="gap-3 pb-1 pt-5">
-        <BrandTile size={60} />
+        {!isLargeText && <BrandTile size={60} />}
         <Typography ref={titleRef} role="heading" variant="headline">
           {t('welcome.title')}
         </Typography>

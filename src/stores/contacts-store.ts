@@ -17,6 +17,10 @@ type ContactsState = {
   deleteAllContacts: () => Promise<void>;
 };
 
+export function selectHasNoContacts({ list }: ContactsState): boolean {
+  return list.status === 'loaded' && list.contacts.length === 0;
+}
+
 export function createContactsStore(
   persistence: Persistence,
   createUuid: () => string,

@@ -30,10 +30,10 @@ export function isAccessRefused(access: LocationAccess | null): boolean {
   return access === 'denied' || access === 'blocked';
 }
 
-export type BlockedAccess = 'denied' | 'blocked' | 'switchedOff';
+export type UnavailableAccess = 'denied' | 'blocked' | 'switchedOff';
 
 /** Whether only the user can make a position available, by a permission or the location switch. */
-export function isAccessBlocked(access: LocationAccess | null): access is BlockedAccess {
+export function isLocationUnavailable(access: LocationAccess | null): access is UnavailableAccess {
   return isAccessRefused(access) || access === 'switchedOff';
 }
 

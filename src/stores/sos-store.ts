@@ -15,6 +15,8 @@ export type SosAttempt = {
   body: string;
   result: SmsResult | 'unavailable' | 'failed';
   at: string;
+  /** `false` while the composer may still be open. */
+  isSettled: boolean;
 };
 
 type SosState = {
@@ -22,7 +24,7 @@ type SosState = {
   attempt: SosAttempt | null;
   isOpeningComposer: boolean;
   /** Resolves to `false` when the call is ignored as a repeated tap. */
-  sendMessage: (recipients: string[], body: string) => Promise<boolean>;
+  sendMessage: (recipients: string[], body: string, onNotSent?: () => void) => Promise<boolean>;
   resetAttempt: () => void;
 };
 
@@ -47,15 +49,16 @@ export function createSosStore(sms: SmsService): StoreApi<SosState> {
     attempt: null,
     isOpeningComposer: false,
 
-    sendMessage: async (recipients, body) => {
+    sendMessage: async (recipients, body, onNotSent) => {
       if (get().isOpeningComposer) return false;
       const at = new Date().toISOString();
-      const attempt: SosAttempt = { recipients, body, result: 'unknown', at };
+      const attempt: SosAttempt = { recipients, body, result: 'unknown', at, isSettled: false };
       set({ attempt, isOpeningComposer: true });
 
       await tryWithTimeout(async () => {
         const result = await openComposer(sms, attempt);
-        if (get().attempt === attempt) set({ attempt: { ...attempt, result } });
+        if (get().attempt === attempt) set({ attempt: { ...attempt, result, isSettled: true } });
+        if (result !== 'sent' && result !== 'unknown') onNotSent?.();
       }, COMPOSER_GUARD_MS);
       set({ isOpeningComposer: false });
       return true;

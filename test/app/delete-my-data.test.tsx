@@ -51,7 +51,7 @@ describe('Delete my data', () => {
     await deleteMyData();
     expect(screen.queryAllByRole('switch', { checked: true })).toEqual([]);
     expect(getButton('Appearance')).toHaveTextContent(/System/);
-    expect(getButton('SOS contacts, Add up to 5 people')).toBeOnTheScreen();
+    expect(getButton('SOS contacts')).toHaveTextContent(/Add up to 5 people/);
   });
 
   it('removes the fix from the next message', async () => {

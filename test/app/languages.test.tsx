@@ -13,12 +13,15 @@ describe('languages', () => {
     expect(getButton(callLabel)).toBeOnTheScreen();
   });
 
-  it('writes distances with a decimal comma and coordinates with a point in German', async () => {
+  it('writes distances with a decimal comma in German', async () => {
     await launchApp({ languageCode: 'de' });
     await press('Notaufnahme finden');
     expect(getResultLabels()[0]).toMatch(/0,6\skm Luftlinie/);
+  });
 
-    await press(/^1 · /);
+  it('writes coordinates with a decimal point in German', async () => {
+    await launchApp({ languageCode: 'de' });
+    await press('Notaufnahme finden', /^1 · /);
     expect(screen.getByText('45.45990, 9.19560')).toBeOnTheScreen();
   });
 });

@@ -33,6 +33,12 @@ describe('primary facility', () => {
     expect(getButton(/^GO/)).toHaveAccessibleName(/Ospedali Riuniti/);
   });
 
+  it('is linked from the top of the list when three rows come before it', async () => {
+    await launchAndSearch({ position: SAMPLE_POSITIONS['Villa San Giovanni'] });
+    await pressElement(getButton(/^Ospedali Riuniti.* · 12\.0/));
+    expect(screen.getByRole('heading', { name: /^Ospedali Riuniti/ })).toBeOnTheScreen();
+  });
+
   it('is the labelled first-aid point on Lampedusa', async () => {
     await launchAndSearch({ position: SAMPLE_POSITIONS.Lampedusa });
     expect(getResultLabels()[0]).toMatch(/Poliambulatorio di Lampedusa.*Minor cases/);

@@ -23,7 +23,7 @@ describe('announcements', () => {
     ['the primary facility', {}, /^Nearest: Ospedale Maggiore Policlinico$/],
     ['the border warning', { position: SAMPLE_POSITIONS.Como }, /^Close to the border/],
     ['the wait for a position', { faults: { getCurrentPosition: 'hang' } }, /^Finding your/],
-    ['a failure, with 112 as digits', { faults: { getCurrentPosition: 'reject' } }, /1 1 2 works/],
+    ['a failure, with 112 as digits', { faults: { getCurrentPosition: 'reject' } }, /call 1 1 2/],
   ])('include %s', async (_subject, setup, pattern) => {
     const app = await launchAndSearch(setup);
     expect(await waitForAnnouncements(app)).toContainEqual(expect.stringMatching(pattern));

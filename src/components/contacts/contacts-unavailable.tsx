@@ -31,9 +31,14 @@ export function ContactsUnavailable({ status }: Props): ReactElement {
         title={t('contacts.unreadable.title')}
         body={t('contacts.unreadable.body')}
       >
-        <Button icon="refresh" label={t('common.retry')} onPress={loadContacts} />
         <Button
           variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={loadContacts}
+        />
+        <Button
+          variant="danger"
           label={t('contacts.reset.action')}
           onPress={() => setIsConfirmingReset(true)}
         />

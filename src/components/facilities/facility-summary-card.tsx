@@ -10,12 +10,14 @@ import { useNow } from '@/hooks/use-now';
 import { getFacilityLimit } from '@/lib/facility-labels';
 import { isFixFresh } from '@/lib/position-fix';
 import type { RouteParameters, SearchOrigin } from '@/navigation/routes';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = RouteParameters['FacilityDetail'];
 
 export function FacilitySummaryCard({ facility, search }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatKm, formatFixAge } = useFormat();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow();
 
   function describeOrigin(origin: SearchOrigin): string {
@@ -31,7 +33,11 @@ export function FacilitySummaryCard({ facility, search }: Props): ReactElement {
           <Typography variant="caption" color="hero-muted-foreground">
             {t(`facility.types.${getFacilityLimit(facility) ?? 'general'}`)}
           </Typography>
-          <Typography role="heading" variant="headline" color="primary-foreground">
+          <Typography
+            role="heading"
+            variant={isLargeText ? 'rowTitle' : 'headline'}
+            color="primary-foreground"
+          >
             {facility.name}
           </Typography>
         </View>

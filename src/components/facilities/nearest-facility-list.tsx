@@ -7,7 +7,8 @@ import { PrimaryFacilityCard } from '@/components/facilities/primary-facility-ca
 import { RowCard } from '@/components/ui/card';
 import { Footnote } from '@/components/ui/footnote';
 import { GroupHeading } from '@/components/ui/group-heading';
-import { Notice } from '@/components/ui/notice';
+import { LinkRow } from '@/components/ui/list-row';
+import { useFormat } from '@/hooks/use-format';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
 import { getPrimaryReason } from '@/lib/facility-labels';
 import {
@@ -17,7 +18,7 @@ import {
 } from '@/lib/facility-search';
 import type { SearchOrigin } from '@/navigation/routes';
 
-/** This many rows can push the primary facility's card off a small screen. */
+/** This many rows can push the primary facility's card off a small screen, so a link leads the list. */
 const MIN_OBSCURING_ROW_COUNT = 3;
 
 type Props = {
@@ -28,6 +29,7 @@ type Props = {
 
 export function NearestFacilityList({ origin, routeText }: Props): ReactElement {
   const { t } = useTranslation();
+  const { formatKm } = useFormat();
   const navigation = useNavigation();
   const coordinates = origin.type === 'fix' ? origin.fix : origin.town;
   const { nearestMatches, primaryMatch } = findNearestFacilities(coordinates);
@@ -62,7 +64,15 @@ export function NearestFacilityList({ origin, routeText }: Props): ReactElement 
   return (
     <>
       {closerMatches.length >= MIN_OBSCURING_ROW_COUNT && (
-        <Notice icon="info" tone="info" body={t('results.primaryBelow')} />
+        <RowCard>
+          <LinkRow
+            icon="go"
+            tone="success"
+            title={reason}
+            subtitle={`${primaryMatch.facility.name} · ${formatKm(primaryMatch.distanceKm)}`}
+            onPress={() => openDetail(primaryMatch)}
+          />
+        </RowCard>
       )}
       <RowCard>{closerMatches.map(renderRow)}</RowCard>
       {!isPrimaryListed && <GroupHeading title={t('results.beyondList')} />}

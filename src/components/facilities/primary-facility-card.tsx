@@ -58,7 +58,7 @@ export function PrimaryFacilityCard({
           <Typography variant="caption" color="hero-muted-foreground">
             {heading}
           </Typography>
-          <Typography variant="title" color="primary-foreground">
+          <Typography variant={isLargeText ? 'rowTitle' : 'title'} color="primary-foreground">
             {facility.name}
           </Typography>
           <Typography variant="secondary" color="hero-muted-foreground">

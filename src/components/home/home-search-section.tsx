@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SearchPromptCard } from '@/components/home/search-prompt-card';
 import { TrackedFacilityCard } from '@/components/home/tracked-facility-card';
 import { AbroadCard } from '@/components/location/abroad-notices';
-import { LocationBlockedCard } from '@/components/location/location-problem-card';
+import { LocationUnavailableCard } from '@/components/location/location-problem-card';
 import { TownSearchLink } from '@/components/search/town-search-link';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
@@ -13,7 +13,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { useNow } from '@/hooks/use-now';
 import { getAbroadCase } from '@/lib/abroad';
 import type { PositionFix } from '@/lib/position-fix';
-import { isAccessBlocked, isAccessRefused } from '@/stores/location-access-store';
+import { isLocationUnavailable, isAccessRefused } from '@/stores/location-access-store';
 
 type Props = { freshFix: PositionFix | null };
 
@@ -26,10 +26,10 @@ export function HomeSearchSection({ freshFix }: Props): ReactElement {
   const isTrackingEnabled = useAppStore('settings', (state) => state.trackingEnabled);
   const openResults = (): void => navigation.navigate('NearestResults');
 
-  if (isAccessBlocked(access)) {
+  if (isLocationUnavailable(access)) {
     return (
       <>
-        <LocationBlockedCard access={access}>
+        <LocationUnavailableCard access={access}>
           <Button
             variant="secondary"
             icon="nearby"
@@ -38,7 +38,7 @@ export function HomeSearchSection({ freshFix }: Props): ReactElement {
             isDisabled={isAccessRefused(access) || !hasFix}
             onPress={openResults}
           />
-        </LocationBlockedCard>
+        </LocationUnavailableCard>
         <RowCard>
           <TownSearchLink />
         </RowCard>

@@ -12,17 +12,16 @@ type Props = { onSearch: () => void };
 
 export function SearchPromptCard({ onSearch }: Props): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  if (useIsLargeText()) return <Button label={t('home.findNearest')} onPress={onSearch} />;
+
   return (
     <HeroCard>
-      {!isLargeText && (
-        <View className="mb-2 flex-row items-center gap-2">
-          <Typography variant="headline" color="primary-foreground" className="flex-1">
-            {t('home.prompt')}
-          </Typography>
-          <PinMark size={72} />
-        </View>
-      )}
+      <View className="mb-2 flex-row items-center gap-2">
+        <Typography variant="headline" color="primary-foreground" className="flex-1">
+          {t('home.prompt')}
+        </Typography>
+        <PinMark size={72} />
+      </View>
       <Button
         variant="heroPrimary"
         icon="nearby"

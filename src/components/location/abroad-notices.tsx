@@ -15,6 +15,8 @@ export function AbroadSheet({
   onLeave,
 }: Props & { onDismiss: () => void; onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
+  // Rome's emergency rooms are the Vatican's nearest.
+  const isListUseful = abroadCase === 'vaticanCity';
   return (
     <Sheet
       isBlocking
@@ -25,7 +27,11 @@ export function AbroadSheet({
       callLabel={t('abroad.call')}
       onClose={onLeave}
     >
-      <Button variant="secondary" label={t('abroad.dismiss')} onPress={onDismiss} />
+      <Button
+        variant={isListUseful ? 'primary' : 'secondary'}
+        label={t('abroad.dismiss')}
+        onPress={onDismiss}
+      />
     </Sheet>
   );
 }

@@ -18,7 +18,7 @@ export function CoordinatesReadout({ fix }: Props): ReactElement {
   const { t } = useTranslation();
   const { copyText } = useHandoffs();
   // A coordinate that wraps would be read out as two numbers.
-  const isLargeText = useIsLargeText();
+  const degreesVariant = useIsLargeText() ? 'headline' : 'display';
   const nearestTown = useNearestTown(fix);
 
   return (
@@ -28,7 +28,7 @@ export function CoordinatesReadout({ fix }: Props): ReactElement {
           <Typography variant="caption" color="hero-muted-foreground">
             {t(`whereAmI.${axis}`)}
           </Typography>
-          <Typography variant={isLargeText ? 'headline' : 'display'} color="primary-foreground">
+          <Typography variant={degreesVariant} color="primary-foreground">
             {formatDegrees(fix[axis])}
           </Typography>
         </View>

@@ -5,11 +5,11 @@ import { Button } from '@/components/ui/button';
 import { StatusCard } from '@/components/ui/status-card';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useLocationSettings } from '@/hooks/use-location-settings';
-import { isAccessBlocked, type BlockedAccess } from '@/stores/location-access-store';
+import { isLocationUnavailable, type UnavailableAccess } from '@/stores/location-access-store';
 
-type BlockedCardProps = { access: BlockedAccess; children?: ReactNode };
+type UnavailableCardProps = { access: UnavailableAccess; children?: ReactNode };
 
-export function LocationBlockedCard({ access, children }: BlockedCardProps): ReactElement {
+export function LocationUnavailableCard({ access, children }: UnavailableCardProps): ReactElement {
   const { t } = useTranslation();
   const openLocationSettings = useLocationSettings();
   const requestAccess = useAppStore('locationAccess', (state) => state.requestAccess);
@@ -39,7 +39,7 @@ type NoPositionCardProps = { onRetry: () => void };
 export function NoPositionCard({ onRetry }: NoPositionCardProps): ReactElement {
   const { t } = useTranslation();
   const access = useAppStore('locationAccess', (state) => state.access);
-  if (isAccessBlocked(access)) return <LocationBlockedCard access={access} />;
+  if (isLocationUnavailable(access)) return <LocationUnavailableCard access={access} />;
 
   return (
     <StatusCard

@@ -21,12 +21,14 @@ export function FixAgeNotice({
   const isFresh = isFixFresh(fix, nowMs);
   if (isFresh && requestStatus !== 'failed') return null;
 
+  const body = t(`position.stale.${requestStatus}`);
   return (
     <Notice
       icon="history"
       tone="warning"
       title={isFresh ? undefined : t('position.stale.title', { age: formatFixAge(fix, nowMs) })}
-      body={t(`position.stale.${requestStatus}`)}
+      body={body}
+      announcement={isFresh ? body : `${t('position.stale.announcement')} ${body}`}
     />
   );
 }

@@ -10,7 +10,7 @@ import { TagList } from '@/components/ui/tag';
 import type { Facility } from '@/lib/catalog';
 import type { DirectoryItem } from '@/lib/directory-search';
 import { formatLocality } from '@/lib/facility-labels';
-import type { Town } from '@/lib/towns';
+import { formatTownName, type Town } from '@/lib/towns';
 
 function TownRow({ town }: { town: Town }): ReactElement {
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ function TownRow({ town }: { town: Town }): ReactElement {
     <LinkRow
       icon="pin"
       tone="success"
-      title={`${town.name} (${town.province})`}
+      title={formatTownName(town)}
       subtitle={town.otherName ?? undefined}
       onPress={() => {
         Keyboard.dismiss();

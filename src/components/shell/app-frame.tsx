@@ -18,7 +18,13 @@ export function AppFrame({ children }: Props): ReactElement {
   return (
     <>
       <PortalProvider>
-        <View aria-hidden={isCoveredBySheet} className="flex-1" style={{ paddingTop: top }}>
+        {/* A flattened view would re-parent the native stack each time `aria-hidden` changes. */}
+        <View
+          collapsable={false}
+          aria-hidden={isCoveredBySheet}
+          className="flex-1"
+          style={{ paddingTop: top }}
+        >
           <View className="flex-1">{children}</View>
           <EmergencyCallBar />
         </View>

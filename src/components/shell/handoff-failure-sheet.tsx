@@ -49,17 +49,19 @@ export function HandoffFailureSheet(): ReactElement | null {
       title={t(`handoff.${target}.title`)}
       body={t(`handoff.${target}.body`)}
       onClose={closeSheet}
+      highlight={
+        <View className="rounded-control bg-background px-4 py-5">
+          <Typography
+            selectable
+            variant={text === EMERGENCY_NUMBER ? 'numeral' : APPEARANCES[target].variant}
+            aria-label={target === 'dialer' ? spellDigits(text) : undefined}
+            className={target === 'share' ? '' : 'text-center'}
+          >
+            {text}
+          </Typography>
+        </View>
+      }
     >
-      <View className="rounded-control bg-background px-4 py-5">
-        <Typography
-          selectable
-          variant={text === EMERGENCY_NUMBER ? 'numeral' : APPEARANCES[target].variant}
-          aria-label={target === 'dialer' ? spellDigits(text) : undefined}
-          className={target === 'share' ? '' : 'text-center'}
-        >
-          {text}
-        </Typography>
-      </View>
       {target !== 'dialer' && (
         <Button icon="copy" label={t(`handoff.${target}.copy`)} onPress={() => copyText(text)} />
       )}

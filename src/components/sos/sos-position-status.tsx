@@ -9,7 +9,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { useNow } from '@/hooks/use-now';
 import type { PositionRequest } from '@/hooks/use-position-request';
 import { hasLowAccuracy, isFixFresh } from '@/lib/position-fix';
-import { isAccessBlocked } from '@/stores/location-access-store';
+import { isLocationUnavailable } from '@/stores/location-access-store';
 
 type Props = { request: PositionRequest };
 
@@ -27,7 +27,7 @@ export function SosPositionStatus({ request }: Props): ReactElement | null {
       {fix && <LowAccuracyNotice fix={fix} />}
       {!fix && <Notice icon="locationOff" tone="warning" body={t('sos.noPosition')} />}
       <EnableLocationButton />
-      {!isAccessBlocked(access) && needsRefresh && (
+      {!isLocationUnavailable(access) && needsRefresh && (
         <Button
           variant="secondary"
           icon="refresh"

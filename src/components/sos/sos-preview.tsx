@@ -13,19 +13,25 @@ import { TitleBar } from '@/components/ui/title-bar';
 import type { PositionRequest } from '@/hooks/use-position-request';
 import type { SosFlow } from '@/hooks/use-sos-flow';
 import type { SosContact } from '@/lib/sos-contact';
+import { useIsLargeText } from '@/providers/text-scale-provider';
 
 type Props = { contacts: SosContact[]; flow: SosFlow; request: PositionRequest };
 
 export function SosPreview({ contacts, flow, request }: Props): ReactElement {
   const { t } = useTranslation();
   const count = flow.recipients.length;
+  const isLargeText = useIsLargeText();
+  const locatingNotice = request.status === 'locating' && (
+    <LocatingNotice hint={t('sos.locatingHint')} />
+  );
 
   return (
     <ScreenLayout
+      isFooterAlwaysPinned
       header={<TitleBar title={t('sos.title')} />}
       footer={
         <>
-          {request.status === 'locating' && <LocatingNotice hint={t('sos.locatingHint')} />}
+          {!isLargeText && locatingNotice}
           <Button
             icon="send"
             label={count === 0 ? t('sos.sendToNobody') : t('sos.send', { count })}
@@ -35,6 +41,8 @@ export function SosPreview({ contacts, flow, request }: Props): ReactElement {
         </>
       }
     >
+      <SosPositionStatus request={request} />
+      {isLargeText && locatingNotice}
       <GroupHeading title={t('sos.message')} />
       <MessageBubble text={flow.body} />
       <GroupHeading title={t('sos.recipients')} />
@@ -43,7 +51,6 @@ export function SosPreview({ contacts, flow, request }: Props): ReactElement {
         recipients={flow.recipients}
         onToggle={flow.toggleRecipient}
       />
-      <SosPositionStatus request={request} />
       <Notice icon="info" body={t('sos.composerNote')} />
     </ScreenLayout>
   );

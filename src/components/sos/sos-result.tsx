@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactActionList } from '@/components/contacts/contact-action-list';
 import { MessageBubble } from '@/components/sos/message-bubble';
+import { SosResultFooter } from '@/components/sos/sos-result-footer';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { CenteredMessage } from '@/components/ui/centered-message';
 import { Footnote } from '@/components/ui/footnote';
 import { GroupHeading } from '@/components/ui/group-heading';
@@ -16,6 +15,7 @@ import { TitleBar } from '@/components/ui/title-bar';
 import { useHandoffs } from '@/hooks/use-handoffs';
 import type { SosFlow } from '@/hooks/use-sos-flow';
 import type { SosContact } from '@/lib/sos-contact';
+import { joinWithConjunction } from '@/lib/text-list';
 import type { SosAttempt } from '@/stores/sos-store';
 
 const APPEARANCES = {
@@ -30,16 +30,13 @@ type Props = { attempt: SosAttempt; contacts: SosContact[]; flow: SosFlow };
 
 export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { openDialer, shareText } = useHandoffs();
   const { result } = attempt;
   const isError = result === 'unavailable' || result === 'failed';
-  const mayBeSent = result === 'sent' || result === 'unknown';
-  const isFollowUpOffered = flow.hasBetterFix && result !== 'unavailable';
+  const isFollowUpOffered = flow.hasBetterFix && !isError;
   const names = contacts
     .filter(({ phone }) => attempt.recipients.includes(phone))
-    .map(({ name }) => name)
-    .join(', ');
+    .map(({ name }) => name);
   const shareButtonProps = {
     icon: 'share',
     label: t('sos.shareInstead'),
@@ -49,20 +46,7 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
   const footer = isError ? (
     <Button {...shareButtonProps} />
   ) : (
-    <ButtonRow>
-      <Button
-        variant={mayBeSent ? 'secondary' : 'primary'}
-        className="grow"
-        label={t('sos.sendAgain')}
-        onPress={flow.returnToPreview}
-      />
-      <Button
-        variant={mayBeSent && !isFollowUpOffered ? 'primary' : 'secondary'}
-        className="min-w-24 grow"
-        label={t('common.done')}
-        onPress={() => navigation.goBack()}
-      />
-    </ButtonRow>
+    <SosResultFooter flow={flow} isCancelled={result === 'cancelled'} />
   );
 
   return (
@@ -75,13 +59,16 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
           body={t('sos.followUp.body')}
         >
           <MessageBubble isOnCard text={flow.body} />
-          <Button icon="send" label={t('sos.followUp.action')} onPress={flow.sendToRecipients} />
         </StatusCard>
       )}
       <CenteredMessage
         {...APPEARANCES[result]}
+        // On iOS the app keeps running, and speaking, under the open composer.
+        isAnnounced={attempt.isSettled}
         title={t(`sos.results.${result}.title`)}
-        body={t(`sos.results.${result}.body`, { names })}
+        body={t(`sos.results.${result}.body`, {
+          names: joinWithConjunction(names, t('common.and')),
+        })}
       />
       {result === 'failed' && (
         <Button

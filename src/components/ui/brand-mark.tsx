@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsCompact, useIsLargeText } from '@/providers/text-scale-provider';
+import { useIsCompact } from '@/providers/text-scale-provider';
 
 const PIN_TO_TILE_RATIO = 0.72;
 const RADIUS_TO_TILE_RATIO = 0.28;
@@ -22,8 +22,7 @@ export function PinMark({ size }: Props): ReactElement | null {
   return useIsCompact() ? null : <PinImage size={size} />;
 }
 
-export function BrandTile({ size }: Props): ReactElement | null {
-  if (useIsLargeText()) return null;
+export function BrandTile({ size }: Props): ReactElement {
   return (
     <View
       className="items-center justify-center bg-primary"

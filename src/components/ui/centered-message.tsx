@@ -8,11 +8,17 @@ import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
 import { useIsCompact } from '@/providers/text-scale-provider';
 
-type Props = { icon: IconName; tone: Tone; title: string; body: string };
+type Props = { icon: IconName; tone: Tone; title: string; body: string; isAnnounced?: boolean };
 
 /** An empty state or an outcome. */
-export function CenteredMessage({ icon, tone, title, body }: Props): ReactElement {
-  useAnnouncement(`${title}. ${body}`);
+export function CenteredMessage({
+  icon,
+  tone,
+  title,
+  body,
+  isAnnounced = true,
+}: Props): ReactElement {
+  useAnnouncement(isAnnounced ? `${title}. ${body}` : null);
   const isCompact = useIsCompact();
   return (
     <View className={`items-center gap-4 ${isCompact ? 'py-1' : 'py-5'}`}>

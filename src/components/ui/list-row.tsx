@@ -88,9 +88,7 @@ export function LinkRow({
         {isLargeText && valueText}
       </RowText>
       {!isLargeText && valueText}
-      {!isLargeText && trailingIcon && (
-        <Icon name={trailingIcon} size={18} color="muted-foreground" />
-      )}
+      {trailingIcon && <Icon name={trailingIcon} size={18} color="muted-foreground" />}
     </Pressable>
   );
 }

@@ -10,16 +10,23 @@ import { spellEmergencyNumbers } from '@/lib/spoken-text';
 import { usePalette } from '@/providers/palette-provider';
 import { useIsLargeText } from '@/providers/text-scale-provider';
 
-type Props = { icon: IconName; body: string; title?: string; tone?: Tone };
+type Props = {
+  icon: IconName;
+  body: string;
+  title?: string;
+  tone?: Tone;
+  /** Replaces a text that changes by itself, which would be announced at each change. */
+  announcement?: string;
+};
 
 /** A tinted banner. Warnings and errors are announced when they appear. */
-export function Notice({ icon, body, title, tone = 'neutral' }: Props): ReactElement {
+export function Notice({ icon, body, title, tone = 'neutral', announcement }: Props): ReactElement {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
   const { fill, text } = TONES[tone];
   const fullText = title ? `${title} ${body}` : body;
   const spokenText = spellEmergencyNumbers(fullText);
-  useAnnouncement(tone === 'warning' || tone === 'danger' ? fullText : null);
+  useAnnouncement(tone === 'warning' || tone === 'danger' ? (announcement ?? fullText) : null);
 
   return (
     <View

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { usePalette } from '@/providers/palette-provider';
 import { useIsLargeText } from '@/providers/text-scale-provider';
@@ -32,7 +32,7 @@ type Props = {
 
 /**
  * Pins `header` and `footer` around scrolling content. With large text both scroll too, since they
- * would leave no room for it; in a form the footer scrolls, so the keyboard never hides it.
+ * would leave no room for it; in a form the footer follows the fields when the keyboard opens.
  */
 export function ScreenLayout({
   header,
@@ -43,6 +43,7 @@ export function ScreenLayout({
 }: Props): ReactElement {
   const { background } = usePalette();
   const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isFooterPinned = isFooterAlwaysPinned || (!isLargeText && !isForm);
   const headerView = header ? <View className="px-5 pb-3 pt-2">{header}</View> : null;
   const footerView = footer ? <View className="gap-2.5 px-5 pt-1">{footer}</View> : null;
@@ -55,8 +56,10 @@ export function ScreenLayout({
     children: (
       <>
         {isLargeText && headerView}
-        <View className="grow gap-3 px-5 pb-4">{children}</View>
-        {!isFooterPinned && footerView && <View className="pb-4">{footerView}</View>}
+        <View className={`gap-3 px-5 pb-4 ${isKeyboardVisible ? '' : 'grow'}`}>{children}</View>
+        {!isFooterPinned && footerView && (
+          <View className={isKeyboardVisible ? 'pb-4' : ''}>{footerView}</View>
+        )}
       </>
     ),
   } as const;
@@ -70,7 +73,10 @@ export function ScreenLayout({
         ) : (
           <ScrollView {...scrollProps} />
         )}
-        <LinearGradient colors={[`${background}00`, background]} style={styles.bottomFade} />
+        {/* A footer that scrolls ends at this edge, and must not fade. */}
+        {(isFooterPinned || !footer) && (
+          <LinearGradient colors={[`${background}00`, background]} style={styles.bottomFade} />
+        )}
       </View>
       {isFooterPinned && footerView}
     </View>

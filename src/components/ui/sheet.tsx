@@ -28,6 +28,8 @@ type Props = {
   onClose: () => void;
   isBlocking?: boolean;
   callLabel?: string;
+  /** Shown before `body`, so that it needs no scrolling at any text size. */
+  highlight?: ReactNode;
   children: ReactNode;
 };
 
@@ -51,6 +53,7 @@ function SheetOverlay({
   onClose,
   isBlocking = false,
   callLabel,
+  highlight,
   children,
 }: Props & { sheetId: string }): ReactElement {
   const palette = usePalette();
@@ -65,6 +68,8 @@ function SheetOverlay({
 
   return (
     <View
+      // A flattened view never receives the escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal={isTopmost}
       aria-hidden={!isTopmost}
@@ -109,6 +114,7 @@ function SheetOverlay({
               <Typography ref={titleRef} role="heading" variant="headline">
                 {title}
               </Typography>
+              {highlight}
               <Typography color="muted-foreground">{body}</Typography>
               <View className="mt-2 gap-2.5">{children}</View>
             </View>

@@ -8,12 +8,16 @@ import { Typography } from '@/components/ui/typography';
 import { useTitleFocus } from '@/hooks/use-screen-reader';
 import { useIsLargeText } from '@/providers/text-scale-provider';
 
-type Props = { title: string };
+type Props = {
+  title: string;
+  /** `false` on a screen whose field takes the focus instead. */
+  takesFocus?: boolean;
+};
 
-export function TitleBar({ title }: Props): ReactElement {
+export function TitleBar({ title, takesFocus = true }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const titleRef = useTitleFocus(useIsFocused());
+  const titleRef = useTitleFocus(useIsFocused() && takesFocus);
   const isLargeText = useIsLargeText();
 
   return (

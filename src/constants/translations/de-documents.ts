@@ -9,7 +9,7 @@ export const deDocuments: typeof enDocuments = {
     },
     notAService: {
       title: 'Kein Notdienst',
-      body: 'Keine Verbindung zur 112, zu Kliniken oder Gesundheitsbehörden. Ruf bei Gefahr die 112 an.',
+      body: 'Die App gehört nicht zur 112, zu Kliniken oder Behörden. Ruf bei Gefahr die 112 an.',
     },
     sections: {
       medical: {
@@ -81,7 +81,7 @@ export const deDocuments: typeof enDocuments = {
     limits: {
       official: {
         title: 'Keine amtliche Liste',
-        body: 'Sie stammt aus öffentlichen Quellen und ist nicht die Liste des Gesundheitsministeriums. Notaufnahmen können inzwischen neu eröffnet, geschlossen oder umgezogen sein.',
+        body: 'Sie stammt aus öffentlichen Quellen und ist nicht die Liste des Ministeriums für Gesundheit. Notaufnahmen können inzwischen neu eröffnet, geschlossen oder umgezogen sein.',
       },
       positions: {
         title: 'Standorte',

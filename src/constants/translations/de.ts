@@ -13,15 +13,15 @@ export const de: Translations = {
     done: 'Fertig',
     retry: 'Erneut versuchen',
     openSettings: 'Einstellungen öffnen',
-    km: '{{distanceKm, number}}\u00a0km',
+    and: 'und',
     version: 'Version {{version}}',
     callName: '{{name}} anrufen',
     copyCoordinates: 'Koordinaten kopieren',
     followsPhone: 'Wie auf dem Handy',
   },
   time: {
-    minutes: '{{minutes}} Min.',
-    hours: '{{hours}} Std. {{minutes}} Min.',
+    minutes: '{{minutes}}\u00a0Min.',
+    hours: '{{hours}}\u00a0Std. {{minutes}}\u00a0Min.',
     age: {
       minutes_one: 'vor {{count}} Minute',
       minutes_other: 'vor {{count}} Minuten',
@@ -61,6 +61,7 @@ export const de: Translations = {
     refresh: 'Neu orten',
     refreshing: 'Ortung läuft…',
     stale: {
+      announcement: 'Letzter bekannter Standort.',
       title: 'Letzter bekannter Standort, {{age}}.',
       locating: 'Wir suchen einen neueren.',
       located: 'Vielleicht bist du jetzt woanders.',
@@ -127,8 +128,6 @@ export const de: Translations = {
       nearestGeneral: 'Nächste allgemeine Notaufnahme',
       nearestByLand: 'Am nächsten über Land',
     },
-    primaryBelow:
-      'Die nächsten sind nicht für alle oder nur übers Wasser erreichbar. Die hervorgehobene steht weiter unten.',
     beyondList: 'Weiter als die nächsten fünf',
     distanceNote:
       'Alle Entfernungen sind Luftlinie. Seen und Berge können die Fahrt stark verlängern. Die Hinweise sind kein ärztlicher Rat.',
@@ -160,7 +159,7 @@ export const de: Translations = {
       orthopedic: 'Nur Knochen und Gelenke',
       cardiac: 'Nur Herz',
       infectious: 'Nur Infektionen',
-      first_aid: 'Leichte Fälle, nachts vielleicht zu',
+      first_aid: 'Nur leichte Fälle, nachts evtl. geschlossen',
     },
     types: {
       general: 'Allgemeine Notaufnahme',
@@ -192,7 +191,7 @@ export const de: Translations = {
   },
   handoff: {
     dialer: {
-      title: 'Mit jedem Telefon wählen',
+      title: 'Wähle die Nummer selbst',
       body: 'Falls sich die Telefon-App nicht geöffnet hat: Wähle diese Nummer selbst oder bitte jemanden in der Nähe darum.',
     },
     navigation: {
@@ -211,13 +210,13 @@ export const de: Translations = {
     link: 'Ort oder Klinik suchen',
     linkHint: 'Geht ohne deinen Standort',
     field: 'Ort oder Klinik',
-    example: 'Bozen, Niguarda …',
+    example: 'z. B. Bozen',
     clear: 'Suche löschen',
     resultCount_one: '{{count}} Treffer',
     resultCount_other: '{{count}} Treffer',
     groups: { towns: 'Orte', hospitals: 'Kliniken', moreTowns: 'Weitere Orte' },
     empty: {
-      title: 'Wo brauchst du eine Notaufnahme?',
+      title: 'Wo brauchst du Hilfe?',
       body: 'Gib einen Ort in Italien oder den Namen einer Klinik ein. Das geht auch ohne Netz.',
     },
     noMatch: {
@@ -280,7 +279,7 @@ export const de: Translations = {
     composerNote:
       'Gleich öffnet sich deine SMS-App: Prüfe, ob alle eingetragen sind. SMS können Geld kosten, die Zustellung ist nicht garantiert.',
     locatingHint: 'Du musst nicht warten. Du kannst jetzt senden.',
-    noPosition: 'Dein Standort ist nicht verfügbar. Schreib in die Nachricht, wo du bist.',
+    noPosition: 'Kein Standort. Tippe auf Senden und ergänze, wo du bist.',
     refreshPosition: 'Neu orten',
     sendAgain: 'Erneut senden',
     shareInstead: 'Mit anderer App teilen',
@@ -290,7 +289,7 @@ export const de: Translations = {
     nextMessage: 'Zum Senden oder Teilen',
     followUp: {
       title: 'Genauerer Standort gefunden',
-      body: 'Er lag erst nach deiner Nachricht vor.',
+      body: 'Wir haben ihn erst nach deiner Nachricht gefunden.',
       action: 'Neuen Standort senden',
     },
     results: {
@@ -311,14 +310,13 @@ export const de: Translations = {
         body: 'Teile die Nachricht mit einer anderen App oder ruf jemanden an.',
       },
       failed: {
-        title: 'Die SMS ging nicht raus',
+        title: 'SMS nicht gesendet',
         body: 'Deine SMS-App hat ein Problem gemeldet. Teile die Nachricht mit einer anderen App oder ruf jemanden an.',
       },
     },
   },
   share: {
     action: 'Standort teilen',
-    hint: 'Mit jeder App, auch ohne Kontakte',
     waitBody: 'Das dauert höchstens 5 Sekunden. Dann wählst du eine App zum Teilen.',
     skip: 'Jetzt teilen',
   },
@@ -336,7 +334,7 @@ export const de: Translations = {
       body: 'Füge bis zu 5 Personen hinzu, denen du vertraust. Im Notfall schickst du ihnen in Sekunden deinen Standort per SMS.',
     },
     emptyForSos: {
-      title: 'Leg zuerst einen Kontakt an',
+      title: 'Noch keine Kontakte',
       body: 'Du hast noch keinen Kontakt für die SMS. Füge jemanden hinzu oder teile sofort deinen Standort.',
     },
     deletion: {
@@ -421,7 +419,7 @@ export const de: Translations = {
     options: { system: 'System', it: 'Italiano', en: 'English', de: 'Deutsch' },
   },
   appearance: {
-    title: 'Aussehen',
+    title: 'Darstellung',
     options: { system: 'System', light: 'Hell', dark: 'Dunkel' },
   },
   deleteData: {
@@ -450,6 +448,6 @@ export const de: Translations = {
   },
   crash: {
     title: 'Etwas ging schief',
-    body: 'Mit der Taste unten kannst du weiter die 112 anrufen. Deine Kontakte sind sicher.',
+    body: 'Mit der Taste unten kannst du weiter die 112 anrufen. Es wurde nichts gelöscht.',
   },
 };

@@ -5,7 +5,7 @@ export const enDocuments = {
     italyOnly: { title: 'Italy only', body: 'Abroad, results are not relevant.' },
     notAService: {
       title: 'Not an emergency service',
-      body: 'No link to 112, hospitals or health authorities. In danger, call 112.',
+      body: 'Not affiliated with 112, hospitals or health authorities. In danger, call 112.',
     },
     sections: {
       medical: {

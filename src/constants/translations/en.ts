@@ -12,15 +12,15 @@ export const en = {
     done: 'Done',
     retry: 'Try again',
     openSettings: 'Open settings',
-    km: '{{distanceKm, number}}\u00a0km',
+    and: 'and',
     version: 'Version {{version}}',
     callName: 'Call {{name}}',
     copyCoordinates: 'Copy coordinates',
     followsPhone: 'Follows your phone',
   },
   time: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h {{minutes}}\u00a0min',
     age: {
       minutes_one: '{{count}} minute ago',
       minutes_other: '{{count}} minutes ago',
@@ -60,6 +60,7 @@ export const en = {
     refresh: 'Refresh',
     refreshing: 'Updating…',
     stale: {
+      announcement: 'Last known position.',
       title: 'Last known position, {{age}}.',
       locating: 'Looking for a newer one.',
       located: 'You may have moved since.',
@@ -84,7 +85,7 @@ export const en = {
     },
     notFound: {
       title: 'We could not find you',
-      body: 'Go outdoors or near a window and try again, or search by town. 112 works without this.',
+      body: 'Go outdoors or near a window and try again, or search by town. You can still call 112.',
     },
   },
   border: {
@@ -124,8 +125,6 @@ export const en = {
       nearestGeneral: 'Nearest general ER',
       nearestByLand: 'Nearest by land',
     },
-    primaryBelow:
-      'The closest ones are not for everyone, or lie across the water. The highlighted one is further down.',
     beyondList: 'Beyond the nearest five',
     distanceNote:
       'Distances are straight lines. Lakes and mountains can make the road much longer. Labels are not medical advice.',
@@ -208,7 +207,7 @@ export const en = {
     link: 'Search by town or hospital',
     linkHint: 'Works without your position',
     field: 'Town or hospital',
-    example: 'Florence, Niguarda…',
+    example: 'e.g. Florence',
     clear: 'Clear search',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
@@ -219,7 +218,7 @@ export const en = {
     },
     noMatch: {
       title: 'No match',
-      body: 'Check the spelling, or try a larger town nearby. Districts and villages are not listed.',
+      body: 'Check the spelling, or try a larger town nearby. Districts and hamlets are not listed.',
     },
   },
   whereAmI: {
@@ -276,7 +275,7 @@ export const en = {
     composerNote:
       'Your messages app opens next: check that everyone is listed. Texts may cost money and delivery is not guaranteed.',
     locatingHint: 'No need to wait. You can send now.',
-    noPosition: 'Your position is not available. Write where you are in the message.',
+    noPosition: 'No position. Tap Send, then add where you are.',
     refreshPosition: 'Update my position',
     sendAgain: 'Send again',
     shareInstead: 'Share with another app',
@@ -313,7 +312,6 @@ export const en = {
   },
   share: {
     action: 'Share my location',
-    hint: 'With any app, no contacts needed',
     waitBody: 'This takes 5 seconds at most. Then you choose an app to share with.',
     skip: 'Share now',
   },
@@ -331,7 +329,7 @@ export const en = {
       body: 'Add up to 5 people you trust. In an emergency you can text them your position in seconds.',
     },
     emptyForSos: {
-      title: 'Add a contact first',
+      title: 'No contacts yet',
       body: 'There is nobody to text yet. Add someone, or share your location right now.',
     },
     deletion: {
@@ -443,7 +441,7 @@ export const en = {
   },
   crash: {
     title: 'Something went wrong',
-    body: 'You can still call 112 with the button below. Your contacts are safe.',
+    body: 'You can still call 112 with the button below. Nothing was deleted.',
   },
 };
 

@@ -73,7 +73,7 @@ export const itDocuments: typeof enDocuments = {
     size: '{{total}} pronto soccorso',
     sizeHint: 'Salvati su questo telefono, aggiornati con l’app',
     dataYear: 'Dati del {{year}}',
-    build: 'Catalogo {{version}}, creato in data {{date}}',
+    build: 'Catalogo {{version}} · {{date}}',
     limitsTitle: 'Limiti',
     limits: {
       official: {

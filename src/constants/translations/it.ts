@@ -13,15 +13,15 @@ export const it: Translations = {
     done: 'Fine',
     retry: 'Riprova',
     openSettings: 'Apri impostazioni',
-    km: '{{distanceKm, number}}\u00a0km',
+    and: 'e',
     version: 'Versione {{version}}',
     callName: 'Chiama {{name}}',
     copyCoordinates: 'Copia coordinate',
     followsPhone: 'Come sul telefono',
   },
   time: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h {{minutes}}\u00a0min',
     age: {
       minutes_one: '{{count}} minuto fa',
       minutes_other: '{{count}} minuti fa',
@@ -61,6 +61,7 @@ export const it: Translations = {
     refresh: 'Aggiorna',
     refreshing: 'Aggiorno…',
     stale: {
+      announcement: 'Ultima posizione nota.',
       title: 'Ultima posizione nota, {{age}}.',
       locating: 'Ne cerchiamo una più recente.',
       located: 'Ora potresti essere altrove.',
@@ -77,7 +78,7 @@ export const it: Translations = {
     turnOn: 'Attiva posizione',
     allow: 'Consenti posizione',
     refused: {
-      title: 'Posizione non consentita',
+      title: 'Serve l’accesso alla posizione',
       body: 'Consenti l’accesso per trovare il pronto soccorso più vicino.',
     },
     switchedOff: {
@@ -127,8 +128,6 @@ export const it: Translations = {
       nearestGeneral: 'PS generale più vicino',
       nearestByLand: 'Il più vicino via terra',
     },
-    primaryBelow:
-      'I più vicini non sono per tutti o non si raggiungono via terra. Quello in evidenza è più in basso.',
     beyondList: 'Oltre i cinque più vicini',
     distanceNote:
       'Le distanze sono in linea d’aria. Laghi e montagne possono allungare molto la strada. Le etichette non sono consigli medici.',
@@ -211,7 +210,7 @@ export const it: Translations = {
     link: 'Cerca comune o ospedale',
     linkHint: 'Funziona senza la tua posizione',
     field: 'Comune o ospedale',
-    example: 'Firenze, Niguarda…',
+    example: 'es. Firenze',
     clear: 'Cancella la ricerca',
     resultCount_one: '{{count}} risultato',
     resultCount_other: '{{count}} risultati',
@@ -280,7 +279,7 @@ export const it: Translations = {
     composerNote:
       'Si aprirà l’app dei messaggi: controlla che ci siano tutti i contatti. Gli SMS possono avere un costo e la consegna non è garantita.',
     locatingHint: 'Non serve aspettare. Puoi inviare subito.',
-    noPosition: 'La tua posizione non è disponibile. Scrivi nel messaggio dove sei.',
+    noPosition: 'Posizione non disponibile. Tocca Invia, poi scrivi dove sei.',
     refreshPosition: 'Aggiorna posizione',
     sendAgain: 'Invia di nuovo',
     shareInstead: 'Condividi con un’altra app',
@@ -318,7 +317,6 @@ export const it: Translations = {
   },
   share: {
     action: 'Condividi la mia posizione',
-    hint: 'Con qualsiasi app, anche senza contatti',
     waitBody: 'Bastano al massimo 5 secondi. Poi scegli con quale app condividere.',
     skip: 'Condividi ora',
   },
@@ -336,7 +334,7 @@ export const it: Translations = {
       body: 'Aggiungi fino a 5 persone di fiducia. In emergenza puoi inviare loro la tua posizione via SMS in pochi secondi.',
     },
     emptyForSos: {
-      title: 'Prima aggiungi un contatto',
+      title: 'Ancora nessun contatto',
       body: 'Non hai ancora nessuno a cui scrivere. Aggiungi una persona o condividi subito la tua posizione.',
     },
     deletion: {
@@ -395,7 +393,7 @@ export const it: Translations = {
     },
   },
   trackingOffer: {
-    title: 'La prossima volta fai prima',
+    title: 'Risparmia tempo',
     body: 'Con la posizione automatica vedi il pronto soccorso più vicino appena apri l’app. La tua posizione resta su questo telefono.',
     accept: 'Attiva',
     decline: 'No, grazie',
@@ -449,6 +447,6 @@ export const it: Translations = {
   },
   crash: {
     title: 'Qualcosa non ha funzionato',
-    body: 'Puoi ancora chiamare il 112 con il pulsante qui sotto. I tuoi contatti sono al sicuro.',
+    body: 'Puoi ancora chiamare il 112 con il pulsante qui sotto. Non è stato eliminato nulla.',
   },
 };

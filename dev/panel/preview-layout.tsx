@@ -10,7 +10,7 @@ const BANNER_DURATION_MS = 3_000;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  desk: {
+  wideLayout: {
     flex: 1,
     flexDirection: 'row',
     justifyContent: 'center',
@@ -77,12 +77,12 @@ function HandoffBanner({ device }: { device: SimulatedDevice }): ReactElement | 
 type Props = { device: SimulatedDevice; panel: ReactNode; children: ReactNode };
 
 /** The panel sits beside a phone-sized frame on a wide window, and behind a tab on a narrow one. */
-export function Workbench({ device, panel, children }: Props): ReactElement {
+export function PreviewLayout({ device, panel, children }: Props): ReactElement {
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_PX;
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   return (
-    <View style={isWide ? styles.desk : styles.fill}>
+    <View style={isWide ? styles.wideLayout : styles.fill}>
       <View testID="app" style={isWide ? styles.phone : styles.fill}>
         {children}
       </View>
