@@ -50,7 +50,11 @@ export function SosResult({ attempt, contacts, flow }: Props): ReactElement {
   );
 
   return (
-    <ScreenLayout header={<TitleBar title={t('sos.title')} />} footer={footer}>
+    <ScreenLayout
+      header={<TitleBar title={t('sos.title')} />}
+      footer={footer}
+      isFooterAlwaysPinned={isFollowUpOffered}
+    >
       {isFollowUpOffered && (
         <StatusCard
           icon="position"
